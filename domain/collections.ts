@@ -1,0 +1,19 @@
+import type { z } from 'zod';
+import { crewRowSchemas } from './crew/rows';
+import { notificationRowSchemas } from './notifications/rows';
+import { taskRowSchemas } from './tasks/rows';
+
+/** Every synced collection. Its table is the snake_case name, and its route the kebab-case name. */
+export const rowSchemas = {
+  ...crewRowSchemas,
+  ...notificationRowSchemas,
+  ...taskRowSchemas,
+};
+
+export type CollectionName = keyof typeof rowSchemas;
+
+type RowTypes = { [Name in CollectionName]: z.output<(typeof rowSchemas)[Name]> };
+
+export type Row<Name extends CollectionName = CollectionName> = RowTypes[Name];
+
+export const COLLECTION_NAMES = Object.keys(rowSchemas) as CollectionName[];

@@ -1,0 +1,39 @@
+import { createForbiddenError, RequestError } from '../core/errors';
+import type { Actor } from '../core/mutation';
+import type { Store } from '../core/store';
+import type { Household, Person } from './rows';
+
+/** An app user holds one of the household's seats. */
+export function isAppUser(person: Person): boolean {
+  return person.role !== 'managed' && person.removedAt === null;
+}
+
+export function getPersonTimezone(person: Person, household: Household): string {
+  return person.timezone ?? household.timezone;
+}
+
+export function assertOwner(actor: Actor): void {
+  if (actor.role !== 'owner') {
+    throw createForbiddenError(`role (${actor.role}) must be owner`);
+  }
+}
+
+/** Throws unless every id in the input field `fieldName` is a current person of the household. */
+export async function assertCurrentPersons(
+  store: Store,
+  fieldName: string,
+  personIds: readonly string[],
+): Promise<void> {
+  if (personIds.length === 0) {
+    return;
+  }
+  const persons = await store.listRows('persons', { id: { in: personIds }, removedAt: null });
+  const unknownId = personIds.find(id => !persons.some(person => person.id === id));
+  if (unknownId !== undefined) {
+    throw new RequestError(
+      400,
+      'unknown_person',
+      `${fieldName} (${unknownId}) is not in the household`,
+    );
+  }
+}

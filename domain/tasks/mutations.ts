@@ -1,0 +1,4 @@
+import { occurrenceMutations } from './occurrenceMutations';
+import { taskMutations } from './taskMutations';
+
+export const allTaskMutations = { ...taskMutations, ...occurrenceMutations };
