@@ -1,6 +1,8 @@
 import { createForbiddenError, RequestError } from '../core/errors';
 import type { Actor } from '../core/mutation';
 import type { Store } from '../core/store';
+import type { Tables } from '../core/tables';
+import { getSubscriptionStatus } from '../subscription/status';
 import type { Household, Person } from './rows';
 
 /** An app user holds one of the household's seats. */
@@ -10,6 +12,22 @@ export function isAppUser(person: Person): boolean {
 
 export function getPersonTimezone(person: Person, household: Household): string {
   return person.timezone ?? household.timezone;
+}
+
+/** Returns null when `tables` lack the person or their household. */
+export function findActor(tables: Tables, personId: string, now: Date): Actor | null {
+  const person = tables.persons.get(personId);
+  const household = person && tables.households.get(person.householdId);
+  if (!person || !household) {
+    return null;
+  }
+  return {
+    householdId: household.id,
+    personId,
+    role: person.role,
+    timezone: getPersonTimezone(person, household),
+    subscriptionStatus: getSubscriptionStatus(household, now),
+  };
 }
 
 export function assertOwner(actor: Actor): void {

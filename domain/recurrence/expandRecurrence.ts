@@ -43,6 +43,7 @@ function advanceStart(
   if ((unit === 'month' || unit === 'year') && !hasDayPart) {
     // The rule takes its day from dtstart, which adding months can clamp.
     advancedOptions.bymonthday = start.date();
+    advancedOptions.bymonth ??= unit === 'year' ? start.month() + 1 : null;
   }
   return advancedOptions;
 }

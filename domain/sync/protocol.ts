@@ -12,3 +12,7 @@ export interface SyncResponse {
   /** Ids, from any collection, of rows that were deleted or are no longer readable. */
   deletedIds: string[];
 }
+
+export function hasChanges({ isSnapshot, rows, deletedIds }: SyncResponse): boolean {
+  return isSnapshot || Object.keys(rows).length > 0 || deletedIds.length > 0;
+}

@@ -1,0 +1,59 @@
+import type { HouseholdJob, JobStorage } from '../storage';
+import type { Database } from './Database';
+import type { PostgresChangeFeed } from './PostgresChangeFeed';
+import { PostgresStore } from './PostgresStore';
+
+// A claim postpones the job by this interval, so a job that fails or whose process dies runs again.
+const CLAIM_STATEMENT = `
+  update households set next_job_at = $1::timestamptz + interval '30 seconds'
+  where id = (
+    select id from households where next_job_at <= $1
+    order by next_job_at limit 1 for update skip locked
+  )
+  returning id`;
+
+const EXPIRY_STATEMENTS = [
+  'delete from sign_in_codes where expires_at < $1',
+  'delete from rate_limits where resets_at < $1',
+  // An expired invite is kept for a while, so that Join can say why the code fails.
+  `delete from invites where expires_at < $1::timestamptz - interval '30 days'`,
+  // A phone can lose a response and then stay offline for months.
+  `delete from idempotency_keys where created_at < $1::timestamptz - interval '1 year'`,
+];
+
+export function createJobStorage(database: Database, changeFeed: PostgresChangeFeed): JobStorage {
+  /** Returns whether the job changed a row. */
+  function runJob(householdId: string, now: Date, job: HouseholdJob): Promise<boolean> {
+    return database.runTransaction('owner', async connection => {
+      await connection.query('update households set version = version + 1 where id = $1', [
+        householdId,
+      ]);
+      const store = new PostgresStore(connection, householdId);
+      const nextJobAt = await job({ householdId, store, now });
+      await connection.query('update households set next_job_at = $2 where id = $1', [
+        householdId,
+        nextJobAt,
+      ]);
+      return store.hasWritten;
+    });
+  }
+
+  return {
+    async runNextDueJob(now, job) {
+      const [household] = (await database.query<{ id: string }>(CLAIM_STATEMENT, [now])).rows;
+      if (household === undefined) {
+        return false;
+      }
+      if (await runJob(household.id, now, job)) {
+        changeFeed.publish(household.id);
+      }
+      return true;
+    },
+
+    async deleteExpiredRows(now) {
+      for (const statement of EXPIRY_STATEMENTS) {
+        await database.query(statement, [now]);
+      }
+    },
+  };
+}

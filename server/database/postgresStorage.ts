@@ -1,0 +1,35 @@
+import type { Logger } from 'pino';
+import type { ServerStorage } from '../storage';
+import { createAccountStorage } from './accountStorage';
+import type { Database } from './Database';
+import { createHouseholdStorage } from './householdStorage';
+import { HouseholdTransactions } from './HouseholdTransactions';
+import { createJobStorage } from './jobStorage';
+import { PostgresChangeFeed } from './PostgresChangeFeed';
+import { createRateLimitStorage } from './rateLimitStorage';
+import { createRowStorage } from './rowStorage';
+
+/** Closing the storage also closes `database`. */
+export async function createPostgresStorage(
+  database: Database,
+  logger: Logger,
+): Promise<ServerStorage> {
+  const changeFeed = new PostgresChangeFeed(database, logger);
+  await changeFeed.connect();
+  const transactions = new HouseholdTransactions(database, changeFeed);
+  return {
+    accounts: createAccountStorage(database),
+    households: createHouseholdStorage(database, transactions, changeFeed),
+    rows: createRowStorage(transactions),
+    rateLimits: createRateLimitStorage(database),
+    jobs: createJobStorage(database, changeFeed),
+    changes: changeFeed,
+    async checkHealth() {
+      await database.query('select 1');
+    },
+    async close() {
+      await changeFeed.close();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { COLLECTION_NAMES, type CollectionName, type Row } from '../../domain/collections';
+import type { Actor } from '../../domain/core/mutation';
+import type { RowsByCollection } from '../../domain/core/tables';
+import { getLocalDate } from '../../domain/dates/zonedTime';
+import type { SyncResponse } from '../../domain/sync/protocol';
+import { getRetentionStartDate } from '../../domain/tasks/retention';
+import { formatSyncCursor, parseSyncCursor, type SyncCursor } from '../syncCursor';
+import type { Connection } from './Connection';
+import type { RequestSession } from './requestSession';
+import { TABLES } from './tableNames';
+
+type Changes = Pick<SyncResponse, 'rows' | 'deletedIds'>;
+
+// The SQL form of listUnretainedOccurrenceIds, so that years of history stay in the database.
+const RETAINED_OCCURRENCES_STATEMENT = `${TABLES.taskOccurrences.selectStatement}
+  and (due_date >= $2 or (series_id, due_date) in (
+    select series_id, max(due_date) from task_occurrences
+    where household_id = $1 and due_date < $3 group by series_id
+  ))`;
+
+async function readSnapshot(connection: Connection, actor: Actor, now: Date): Promise<Changes> {
+  const today = getLocalDate(now, actor.timezone);
+  const rows: Partial<Record<CollectionName, Row[]>> = {};
+  for (const collection of COLLECTION_NAMES) {
+    const result =
+      collection === 'taskOccurrences'
+        ? await connection.query<Row>(RETAINED_OCCURRENCES_STATEMENT, [
+            actor.householdId,
+            getRetentionStartDate(today),
+            today,
+          ])
+        : await connection.query<Row>(TABLES[collection].selectStatement, [actor.householdId]);
+    rows[collection] = result.rows;
+  }
+  return { rows: rows as RowsByCollection, deletedIds: [] };
+}
+
+async function readDelta(
+  connection: Connection,
+  { householdId, version }: SyncCursor,
+): Promise<Changes> {
+  const values = [householdId, version];
+  const { tableNames } = await connection.queryRow<{ tableNames: string[] }>(
+    'select array(select table_name from table_versions where household_id = $1 and version > $2) as "tableNames"',
+    values,
+  );
+  const rows: Partial<Record<CollectionName, Row[]>> = {};
+  for (const collection of COLLECTION_NAMES.filter(name =>
+    tableNames.includes(TABLES[name].tableName),
+  )) {
+    const result = await connection.query<Row>(
+      `${TABLES[collection].selectStatement} and row_version > $2`,
+      values,
+    );
+    if (result.rows.length > 0) {
+      rows[collection] = result.rows;
+    }
+  }
+  let deletedIds: string[] = [];
+  if (tableNames.includes('tombstones')) {
+    const tombstones = await connection.query<{ id: string }>(
+      'select id from tombstones where household_id = $1 and row_version > $2',
+      values,
+    );
+    const readableIds = new Set(
+      Object.values(rows)
+        .flat()
+        .map(row => row.id),
+    );
+    deletedIds = tombstones.rows.map(row => row.id).filter(id => !readableIds.has(id));
+  }
+  return { rows: rows as RowsByCollection, deletedIds };
+}
+
+function isUsableCursor(
+  cursor: SyncCursor,
+  { actor, version, accessVersion }: RequestSession,
+): boolean {
+  return (
+    cursor.householdId === actor.householdId &&
+    cursor.personId === actor.personId &&
+    cursor.version >= accessVersion &&
+    cursor.version <= version
+  );
+}
+
+export async function readChanges(
+  connection: Connection,
+  session: RequestSession,
+  cursorText: string | null,
+  now: Date,
+): Promise<SyncResponse> {
+  const nextCursor = formatSyncCursor({ ...session.actor, version: session.version });
+  const cursor = parseSyncCursor(cursorText);
+  if (cursor === null || !isUsableCursor(cursor, session)) {
+    return {
+      cursor: nextCursor,
+      isSnapshot: true,
+      ...(await readSnapshot(connection, session.actor, now)),
+    };
+  }
+  if (cursor.version === session.version) {
+    return { cursor: nextCursor, isSnapshot: false, rows: {}, deletedIds: [] };
+  }
+  return { cursor: nextCursor, isSnapshot: false, ...(await readDelta(connection, cursor)) };
+}
