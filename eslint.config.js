@@ -99,6 +99,8 @@ module.exports = defineConfig(
       'react-hooks/rules-of-hooks': 'error',
     },
   },
+  // A fake implements an asynchronous interface without awaiting anything.
+  { files: ['dev/**', ...STORY_FILES], rules: { '@typescript-eslint/require-await': 'off' } },
   {
     files: TEST_FILES,
     extends: [typescript.configs.disableTypeChecked],

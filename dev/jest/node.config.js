@@ -3,6 +3,8 @@ module.exports = {
   displayName: 'node',
   rootDir: '../..',
   testEnvironment: 'node',
+  globalSetup: '<rootDir>/dev/jest/globalSetup.ts',
+  globalTeardown: '<rootDir>/dev/jest/globalTeardown.ts',
   testMatch: ['**/__tests__/**/*.test.ts'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: {

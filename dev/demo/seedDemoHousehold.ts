@@ -1,0 +1,43 @@
+import { getLocalDate } from '../../domain/dates/zonedTime';
+import {
+  addManagedPerson,
+  addMember,
+  createUnsubscribedOwner,
+  setSubscription,
+  signIn,
+} from '../harness/households';
+import type { FakedServer } from '../harness/startFakedServer';
+import { TEST_LOGINS } from '../testLogins';
+import { DEMO_TIMEZONE, type DemoHousehold } from './demoHousehold';
+import { seedTasks } from './seedTasks';
+
+/** Creates the demo household through the API, unless the database already holds it. */
+export async function seedDemoHousehold(server: FakedServer): Promise<void> {
+  const account = await signIn(server, TEST_LOGINS.sam.email);
+  if (account.personId !== '') {
+    await account.sendRequest('DELETE', '/auth/session');
+    return;
+  }
+  const sam = await createUnsubscribedOwner(account);
+  await setSubscription(sam, 'active');
+  const jo = await addMember(
+    sam,
+    TEST_LOGINS.jo.displayName,
+    await signIn(server, TEST_LOGINS.jo.email),
+  );
+  const mia = await addMember(
+    sam,
+    TEST_LOGINS.mia.displayName,
+    await signIn(server, TEST_LOGINS.mia.email),
+  );
+  const leoId = await addManagedPerson(sam, 'Leo', jo);
+  const household: DemoHousehold = {
+    sam,
+    jo,
+    mia,
+    leoId,
+    today: getLocalDate(server.clock.getNow(), DEMO_TIMEZONE),
+  };
+
+  await seedTasks(household);
+}

@@ -1,0 +1,79 @@
+import { createId } from '../../domain/core/ids';
+import type { Mutate } from '../../domain/mutations';
+import { ApiClient } from '../api/ApiClient';
+import type { Services } from '../services/services';
+import { LocalDatabase } from '../sync/LocalDatabase';
+import { purgeArea } from '../sync/personStorage';
+import { createQueryClient } from '../sync/queryCache';
+import { SyncLoop } from '../sync/SyncLoop';
+
+const CLOCK_CHECK_INTERVAL_MS = 10_000;
+
+export type SessionServices = Pick<
+  Services,
+  'appLifecycle' | 'clock' | 'connectivity' | 'httpClient' | 'keyValueStorage' | 'secureStorage'
+>;
+
+/** Everything that the phone runs and stores for one signed-in person. */
+export class PersonSession {
+  readonly instanceId = createId();
+  readonly personId: string;
+  readonly api: ApiClient;
+  readonly queryClient = createQueryClient();
+  readonly database: LocalDatabase;
+  readonly syncLoop: SyncLoop;
+  private readonly services: SessionServices;
+  private cleanups: (() => void)[] = [];
+
+  constructor(services: SessionServices, personId: string, token: string) {
+    this.services = services;
+    this.personId = personId;
+    this.api = new ApiClient(services.httpClient, token);
+    this.database = new LocalDatabase(personId, services, this.queryClient);
+    this.syncLoop = new SyncLoop(this.api, this.database, this.queryClient);
+  }
+
+  async start(onUnauthenticated: () => void): Promise<void> {
+    await this.database.open();
+    const clockTimer = setInterval(() => void this.database.checkClock(), CLOCK_CHECK_INTERVAL_MS);
+    this.cleanups = [
+      () => clearInterval(clockTimer),
+      this.services.connectivity.onChange(isOnline => this.syncLoop.setOnline(isOnline)),
+      this.services.appLifecycle.onChange(isForeground => {
+        void this.database.checkClock();
+        this.syncLoop.setForeground(isForeground);
+      }),
+    ];
+    void this.syncLoop.run().then(outcome => {
+      if (outcome === 'unauthenticated') {
+        onUnauthenticated();
+      }
+    });
+  }
+
+  async stop(): Promise<void> {
+    this.cleanups.forEach(cleanup => cleanup());
+    this.syncLoop.stop();
+    await this.database.close();
+  }
+
+  /** Removes what the server also holds. Call it after `stop`. */
+  async purgeCachedData(): Promise<void> {
+    await purgeArea(this.services.keyValueStorage, this.personId, 'cache');
+  }
+
+  /** Removes what only this phone holds. Call it after `stop`. */
+  async purgeUnsentData(): Promise<void> {
+    await purgeArea(this.services.keyValueStorage, this.personId, 'unsent');
+  }
+
+  readonly mutate: Mutate = async (mutationName, input) => {
+    await this.database.enqueueMutation(mutationName, input);
+    void this.syncLoop.requestSync();
+  };
+
+  async retryEdit(entryId: string): Promise<void> {
+    await this.database.retryEntry(entryId);
+    void this.syncLoop.requestSync();
+  }
+}

@@ -1,0 +1,107 @@
+import { createStore } from 'zustand/vanilla';
+import type { SessionCredentials } from '../../domain/accounts/inputs';
+import { SerialQueue } from '../../domain/core/SerialQueue';
+import { ApiClient } from '../api/ApiClient';
+import { PersonSession, type SessionServices } from './PersonSession';
+
+const CREDENTIALS_KEY = 'credentials';
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'storageFailed' }
+  | { status: 'signedOut'; wasRevoked: boolean }
+  | { status: 'withoutHousehold' }
+  | { status: 'signedIn'; session: PersonSession };
+
+/** Owns the stored credentials and the one `PersonSession` that they open. */
+export class SessionManager {
+  readonly store = createStore<SessionState>(() => ({ status: 'loading' }));
+  private readonly services: SessionServices;
+  private readonly queue = new SerialQueue();
+  private token: string | null = null;
+  private session: PersonSession | null = null;
+
+  constructor(services: SessionServices) {
+    this.services = services;
+  }
+
+  /** The client for requests that are not mutations. It has no token while signed out. */
+  getApi(): ApiClient {
+    return new ApiClient(this.services.httpClient, this.token);
+  }
+
+  /** Opens the stored session, if there is one. It needs no connection. */
+  restoreSession(): Promise<void> {
+    return this.queue.enqueue(async () => {
+      try {
+        const storedCredentials = await this.services.secureStorage.getItem(CREDENTIALS_KEY);
+        if (storedCredentials === null) {
+          this.store.setState({ status: 'signedOut', wasRevoked: false }, true);
+        } else {
+          await this.openSession(JSON.parse(storedCredentials) as SessionCredentials);
+        }
+      } catch {
+        this.store.setState({ status: 'storageFailed' }, true);
+      }
+    });
+  }
+
+  signIn(credentials: SessionCredentials): Promise<void> {
+    return this.queue.enqueue(async () => {
+      await this.services.secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+      await this.openSession(credentials);
+    });
+  }
+
+  /** Purges everything of the person's, unsent edits included. */
+  signOut(): Promise<void> {
+    const api = this.getApi();
+    return this.queue.enqueue(async () => {
+      await this.endSession({ wasRevoked: false });
+      // Without a connection the server keeps a session whose token no longer exists anywhere.
+      api.sendRequest({ method: 'DELETE', path: '/auth/session' }).catch(() => undefined);
+    });
+  }
+
+  /** Stops all activity and keeps everything in storage. */
+  close(): Promise<void> {
+    return this.queue.enqueue(async () => this.session?.stop());
+  }
+
+  private async openSession({ token, personId }: SessionCredentials): Promise<void> {
+    await this.session?.stop();
+    this.session = null;
+    this.token = token;
+    if (personId === null) {
+      this.store.setState({ status: 'withoutHousehold' }, true);
+      return;
+    }
+    const session = new PersonSession(this.services, personId, token);
+    await session.start(() => this.handleRevocation(session));
+    this.session = session;
+    this.store.setState({ status: 'signedIn', session }, true);
+  }
+
+  private handleRevocation(session: PersonSession): void {
+    this.queue
+      .enqueue(async () => {
+        if (this.session === session) {
+          await this.endSession({ wasRevoked: true });
+        }
+      })
+      .catch(() => this.store.setState({ status: 'storageFailed' }, true));
+  }
+
+  /** After a revocation the unsent edits stay until the same person signs in again. */
+  private async endSession({ wasRevoked }: { wasRevoked: boolean }): Promise<void> {
+    await this.session?.stop();
+    await this.session?.purgeCachedData();
+    if (!wasRevoked) {
+      await this.session?.purgeUnsentData();
+    }
+    await this.services.secureStorage.removeItem(CREDENTIALS_KEY);
+    this.session = null;
+    this.token = null;
+    this.store.setState({ status: 'signedOut', wasRevoked }, true);
+  }
+}

@@ -1,0 +1,34 @@
+import type { MutationName } from '../../domain/mutations';
+
+export interface OutboxEntry {
+  /** Sent as the idempotency key. */
+  id: string;
+  sequenceNumber: number;
+  mutationName: MutationName;
+  input: Record<string, unknown>;
+  editedAt: string;
+  /** The id that the input names, and the ids of the rows that the edit inserted. */
+  affectedIds: string[];
+  isUnsharing: boolean;
+  /** Set while the entry is on the "Not saved" list. */
+  failure: { errorCode: string; blockingEntryId: string | null } | null;
+}
+
+/** Lists the entries of `laterEntries` that edit a row of `failedEntry`, or a child of one. */
+export function listDependentEntries(
+  failedEntry: OutboxEntry,
+  laterEntries: OutboxEntry[],
+): OutboxEntry[] {
+  const blockedIds = new Set<unknown>(failedEntry.affectedIds);
+  const dependentEntries: OutboxEntry[] = [];
+  for (const entry of laterEntries) {
+    const referencesBlockedRow = Object.values(entry.input)
+      .flat()
+      .some(value => blockedIds.has(value));
+    if (referencesBlockedRow && !entry.isUnsharing) {
+      dependentEntries.push(entry);
+      entry.affectedIds.forEach(id => blockedIds.add(id));
+    }
+  }
+  return dependentEntries;
+}
