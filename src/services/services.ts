@@ -1,21 +1,29 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { AppLifecycle } from './appLifecycle';
+import type { Billing } from './billing';
+import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { DeviceInfo } from './deviceInfo';
 import type { Haptics } from './haptics';
+import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
 /** Everything outside the app's own code. An entry point constructs it and passes it to `App`. */
 export interface Services {
   appLifecycle: AppLifecycle;
+  billing: Billing;
+  clipboard: Clipboard;
   clock: Clock;
   connectivity: Connectivity;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  deviceInfo: DeviceInfo;
   haptics: Haptics;
   /** An axios instance whose `baseURL` is the API address. It holds no session token. */
   httpClient: AxiosInstance;
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
+  sharing: Sharing;
 }
