@@ -1,4 +1,7 @@
+import { z } from 'zod';
+import { titleSchema } from '../core/fields';
 import { compareStrings } from '../core/lists';
+import { describeRule } from '../core/validation';
 
 export const MAX_PASTED_ITEM_COUNT = 200;
 
@@ -16,6 +19,19 @@ export function splitItemLines(text: string): string[] {
     .map(line => line.trim().replace(LIST_MARKER, ''))
     .filter(line => line !== '');
 }
+
+export const itemLinesSchema = z
+  .string()
+  .transform(splitItemLines)
+  .refine(
+    lines => lines.length <= MAX_PASTED_ITEM_COUNT,
+    describeRule({
+      code: 'too_many_items',
+      description: `must not exceed ${MAX_PASTED_ITEM_COUNT} lines`,
+      maximum: MAX_PASTED_ITEM_COUNT,
+    }),
+  )
+  .pipe(z.array(titleSchema));
 
 interface OrderedItem {
   id: string;

@@ -67,6 +67,11 @@ export class PersonSession {
     await purgeArea(this.services.keyValueStorage, this.personId, 'unsent');
   }
 
+  countUnsentEdits(): number {
+    const { pendingEditCount, failedEntries } = this.database.getVisibleData();
+    return pendingEditCount + failedEntries.length;
+  }
+
   readonly mutate: Mutate = async (mutationName, input) => {
     await this.database.enqueueMutation(mutationName, input);
     void this.syncLoop.requestSync();

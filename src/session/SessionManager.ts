@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { SessionCredentials } from '../../domain/accounts/inputs';
 import { SerialQueue } from '../../domain/core/SerialQueue';
 import { ApiClient } from '../api/ApiClient';
+import type { SecureStorage } from '../services/storage';
 import { PersonSession, type SessionServices } from './PersonSession';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -12,6 +13,13 @@ export type SessionState =
   | { status: 'signedOut'; wasRevoked: boolean }
   | { status: 'withoutHousehold' }
   | { status: 'signedIn'; session: PersonSession };
+
+export function storeCredentials(
+  storage: SecureStorage,
+  credentials: SessionCredentials,
+): Promise<void> {
+  return storage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+}
 
 /** Owns the stored credentials and the one `PersonSession` that they open. */
 export class SessionManager {
@@ -48,9 +56,17 @@ export class SessionManager {
 
   signIn(credentials: SessionCredentials): Promise<void> {
     return this.queue.enqueue(async () => {
-      await this.services.secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+      await storeCredentials(this.services.secureStorage, credentials);
       await this.openSession(credentials);
     });
+  }
+
+  /** Continues the current session as `personId`, once its account has a household. */
+  async assignPerson(personId: string): Promise<void> {
+    if (this.token === null) {
+      throw new Error('assignPerson requires a session token');
+    }
+    await this.signIn({ token: this.token, personId });
   }
 
   /** Purges everything of the person's, unsent edits included. */

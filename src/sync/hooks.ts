@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { CollectionName, Row } from '../../domain/collections';
 import type { Actor } from '../../domain/core/mutation';
 import type { Table } from '../../domain/core/tables';
@@ -37,6 +37,18 @@ export function useRow<Name extends CollectionName>(
     const table: Table<Name> = data.tables[collection];
     return id ? table.get(id) : undefined;
   });
+}
+
+/**
+ * The row as it was when the screen opened. An editor compares its values with this, so that
+ * saving does not undo what another phone changed in the meantime.
+ */
+export function useInitialRow<Name extends CollectionName>(
+  collection: Name,
+  id: string | undefined,
+): Row<Name> | undefined {
+  const [initialRow] = useState(useRow(collection, id));
+  return initialRow;
 }
 
 export function useActor(): Actor {

@@ -1,0 +1,35 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
+import { trigger as triggerHapticFeedback } from 'react-native-haptic-feedback';
+import { version } from '../../app.json';
+import { createHttpClient } from '../api/httpClient';
+import type { Services } from '../services/services';
+import { activationCodeBilling } from './activationCodeBilling';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceSharing } from './deviceSharing';
+import { deviceAppLifecycle, deviceClock, deviceConnectivity } from './deviceState';
+import { deviceKeyValueStorage, deviceSecureStorage } from './deviceStorage';
+
+function getDeviceName(): string {
+  if (Platform.OS === 'android') {
+    return Platform.constants.Model;
+  }
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    appLifecycle: deviceAppLifecycle,
+    billing: activationCodeBilling,
+    clipboard: { copyText: text => Clipboard.setString(text) },
+    clock: deviceClock,
+    connectivity: deviceConnectivity,
+    DateTimePicker: DeviceDateTimePicker,
+    deviceInfo: { name: getDeviceName(), appVersion: version },
+    haptics: { playConfirmation: () => triggerHapticFeedback('impactLight') },
+    httpClient: createHttpClient(apiUrl),
+    keyValueStorage: deviceKeyValueStorage,
+    secureStorage: deviceSecureStorage,
+    sharing: deviceSharing,
+  };
+}

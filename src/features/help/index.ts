@@ -1,0 +1,1 @@
+export { HelpHost, openHelp } from './components/HelpHost';

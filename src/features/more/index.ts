@@ -1,0 +1,3 @@
+export { MoreScreen } from './screens/MoreScreen';
+
+export type MoreRouteParams = { More: undefined };

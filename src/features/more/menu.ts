@@ -1,0 +1,38 @@
+import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
+import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
+import type { IconDefinition } from '../../components';
+import type { AppMode, Tone } from '../../theme';
+import type locale from './locales/en.json';
+
+export type MenuRouteName = keyof typeof locale.rows;
+
+interface MenuRow {
+  routeName: MenuRouteName;
+  icon: IconDefinition;
+  tone?: Tone;
+  isOwnerOnly?: boolean;
+  /** Limits the row to one mode, because the other mode has a tab for it. */
+  mode?: AppMode;
+}
+
+interface MenuGroup {
+  name: keyof typeof locale.groups;
+  rows: MenuRow[];
+}
+
+const MENU_GROUPS: MenuGroup[] = [
+  {
+    name: 'household',
+    rows: [
+      { routeName: 'Crew', icon: faUsers, isOwnerOnly: true },
+      { routeName: 'Paywall', icon: faCreditCard, isOwnerOnly: true },
+    ],
+  },
+];
+
+export function listMenuGroups(mode: AppMode, isOwner: boolean): MenuGroup[] {
+  return MENU_GROUPS.map(group => ({
+    ...group,
+    rows: group.rows.filter(row => (isOwner || !row.isOwnerOnly) && (row.mode ?? mode) === mode),
+  })).filter(group => group.rows.length > 0);
+}

@@ -1,0 +1,5 @@
+import type { ApiClient } from '../../api/ApiClient';
+
+export async function requestEmailCode(api: ApiClient, email: string): Promise<void> {
+  await api.sendRequest({ method: 'POST', path: '/auth/code', body: { email } });
+}

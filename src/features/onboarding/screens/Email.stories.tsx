@@ -1,0 +1,13 @@
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { ignoreSubmission } from '../../../../dev/storybook/fixtures';
+import { EmailView } from './EmailScreen.view';
+
+export default {
+  title: 'Onboarding/Email',
+  component: EmailView,
+  args: { onSubmit: ignoreSubmission },
+} satisfies Meta<typeof EmailView>;
+
+type Story = StoryObj<typeof EmailView>;
+
+export const Empty: Story = {};

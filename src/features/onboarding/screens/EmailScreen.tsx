@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../../navigation/types';
+import { useSessionManager } from '../../../session/sessionContexts';
+import { requestEmailCode } from '../requestEmailCode';
+import { EmailView } from './EmailScreen.view';
+
+export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement {
+  const sessionManager = useSessionManager();
+
+  async function sendCode(email: string): Promise<void> {
+    await requestEmailCode(sessionManager.getApi(), email);
+    navigation.navigate('Code', { email });
+  }
+
+  return <EmailView onSubmit={sendCode} />;
+}

@@ -1,0 +1,27 @@
+import crew from '../features/crew/locales/en.json';
+import help from '../features/help/locales/en.json';
+import more from '../features/more/locales/en.json';
+import onboarding from '../features/onboarding/locales/en.json';
+import subscription from '../features/subscription/locales/en.json';
+import tasks from '../features/tasks/locales/en.json';
+import unsavedEdits from '../features/unsavedEdits/locales/en.json';
+import common from './locales/en.json';
+
+/**
+ * One namespace for each feature. Three sections are looked up across all namespaces:
+ * `errors` by error code, `edits` by mutation name and `help` by route name.
+ */
+export const ENGLISH_RESOURCES = {
+  common,
+  crew,
+  help,
+  more,
+  onboarding,
+  subscription,
+  tasks,
+  unsavedEdits,
+};
+
+export type Namespace = keyof typeof ENGLISH_RESOURCES;
+
+export const NAMESPACES = Object.keys(ENGLISH_RESOURCES) as Namespace[];

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { getLocalDate } from '../../domain/dates/zonedTime';
+import { getGraceEnd } from '../../domain/subscription/status';
+import { ScreenChromeContext, type ScreenChrome } from '../components';
+import { openHelp } from '../features/help';
+import { formatShortDate } from '../i18n/format';
+import { usePersonSession } from '../session/sessionContexts';
+import { usePreferences } from '../store/preferences';
+import { useActor, useHousehold, useSyncStatus, useToday, useVisibleData } from '../sync/hooks';
+import type { AppMode } from '../theme';
+import { MODE_TABS } from './ModeTabBar';
+import { listStatusBanners, type AppStatus } from './statusBanners';
+import type { Navigation } from './types';
+
+interface ChromeProps {
+  routeName: string;
+  isTab?: boolean;
+  children: ReactNode;
+}
+
+function useBaseChrome(routeName: string, isTab: boolean): ScreenChrome {
+  const navigation = useNavigation<Navigation>();
+  const [isPushed] = useState(() => !isTab && navigation.getState().routes.length > 1);
+  return {
+    onBack: isPushed ? () => navigation.goBack() : undefined,
+    onOpenHelp: () => openHelp(routeName),
+    unreadCount: 0,
+    isRefreshing: false,
+    hasTabBar: isTab,
+    banners: [],
+  };
+}
+
+function useAppStatus(): AppStatus {
+  const { role, subscriptionStatus, timezone } = useActor();
+  const { subscriptionExpiresAt } = useHousehold();
+  const { isOffline, errorCode } = useSyncStatus();
+  const today = useToday();
+  const graceEnd =
+    subscriptionStatus === 'grace' && subscriptionExpiresAt
+      ? getGraceEnd(subscriptionExpiresAt)
+      : null;
+  return {
+    isOffline,
+    syncErrorCode: errorCode,
+    failedEditCount: useVisibleData(data => data.failedEntries.length),
+    isReadOnly: subscriptionStatus === 'expired',
+    isOwner: role === 'owner',
+    graceEndText: graceEnd && formatShortDate(getLocalDate(graceEnd, timezone), today),
+  };
+}
+
+export function SignedOutChrome({ routeName, children }: ChromeProps): ReactElement {
+  return (
+    <ScreenChromeContext value={useBaseChrome(routeName, false)}>{children}</ScreenChromeContext>
+  );
+}
+
+export function SignedInChrome({ routeName, isTab = false, children }: ChromeProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const { syncLoop } = usePersonSession();
+
+  function selectMode(mode: AppMode): void {
+    usePreferences.setState({ mode });
+    navigation.navigate('Tabs', { screen: MODE_TABS[mode][0].name }, { pop: true });
+  }
+
+  const chrome: ScreenChrome = {
+    ...useBaseChrome(routeName, isTab),
+    onSelectMode: selectMode,
+    onRefresh: () => syncLoop.requestSync(),
+    isRefreshing: useSyncStatus().isRefreshing,
+    banners: listStatusBanners(useAppStatus(), name => navigation.navigate(name)),
+  };
+  return <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>;
+}

@@ -1,0 +1,35 @@
+import type { ComponentType } from 'react';
+import { crewScreens } from '../features/crew';
+import { MoreScreen } from '../features/more';
+import {
+  FirstSyncScreen,
+  householdSetupScreens,
+  signInScreens,
+  StorageFailureScreen,
+} from '../features/onboarding';
+import { subscriptionScreens } from '../features/subscription';
+import { taskScreens, WeekScreen } from '../features/tasks';
+import { unsavedEditsScreens } from '../features/unsavedEdits';
+import type { RouteName, ScreenProps } from './types';
+
+/** The first screen of each group is the one that opens. */
+export type ScreenGroup = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+
+export const SCREEN_GROUPS = {
+  signedOut: { ...signInScreens },
+  withoutHousehold: { ...householdSetupScreens },
+  storageFailed: { Startup: StorageFailureScreen },
+  firstSync: { Startup: FirstSyncScreen },
+  unsubscribed: { ...subscriptionScreens },
+  tabs: {
+    Week: WeekScreen,
+    More: MoreScreen,
+  },
+  /** Pushed above the tabs. */
+  signedIn: {
+    ...crewScreens,
+    ...subscriptionScreens,
+    ...taskScreens,
+    ...unsavedEditsScreens,
+  },
+} satisfies Record<string, ScreenGroup>;

@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { CrewRouteParams } from '../features/crew';
+import type { MoreRouteParams } from '../features/more';
+import type { OnboardingRouteParams } from '../features/onboarding';
+import type { SubscriptionRouteParams } from '../features/subscription';
+import type { TaskRouteParams } from '../features/tasks';
+import type { UnsavedEditsRouteParams } from '../features/unsavedEdits';
+
+export type FeatureRouteParams = CrewRouteParams &
+  MoreRouteParams &
+  OnboardingRouteParams &
+  SubscriptionRouteParams &
+  TaskRouteParams &
+  UnsavedEditsRouteParams;
+
+export type RouteName = keyof FeatureRouteParams;
+
+export type RouteParams = FeatureRouteParams & {
+  Tabs: NavigatorScreenParams<FeatureRouteParams> | undefined;
+};
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+export type Navigation = NativeStackNavigationProp<RouteParams>;
