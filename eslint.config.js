@@ -59,7 +59,7 @@ function forbidDirectories(...directoryNames) {
 function forbidOtherFeatureInternals(ownFeatureName) {
   const otherNames = FEATURE_NAMES.filter(name => name !== ownFeatureName).join('|');
   return {
-    regex: `^(\\.\\./)+(${otherNames})/|/features/(${otherNames})/`,
+    regex: `^(\\.\\./)+(${otherNames})/|/features/(${otherNames})/(?!locales/)`,
     message: "Import another feature through that feature's index.ts.",
   };
 }
@@ -75,7 +75,7 @@ function restrictImports(files, patterns) {
 const APP_RESTRICTIONS = [forbidDirectories('server', 'dev'), ICON_BARREL_IMPORT];
 
 module.exports = defineConfig(
-  globalIgnores(['android/', 'ios/', 'build/', 'test-results/']),
+  globalIgnores(['android/', 'ios/', 'build/']),
   js.configs.recommended,
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {

@@ -40,7 +40,7 @@ export class TestClient {
     input: MutationInput<Name>,
     editedAt?: string,
   ): Promise<void> {
-    const { method, path, body } = buildMutationRequest(mutations[name], input as object);
+    const { method, path, body } = buildMutationRequest(mutations[name], input);
     await this.sendRequest(
       method,
       path,

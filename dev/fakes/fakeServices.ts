@@ -1,0 +1,60 @@
+import type { StoreApi } from 'zustand';
+import { createHttpClient } from '../../src/api/httpClient';
+import type { Services } from '../../src/services/services';
+import { version } from '../../app.json';
+import type { DeviceState } from './deviceState';
+import { createFakeBilling } from './fakeBilling';
+import { FakeBooleanSource } from './FakeBooleanSource';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeStorage } from './FakeStorage';
+
+/** A fake for each device service, all driven by `device`. */
+export function createFakeServices(device: StoreApi<DeviceState>): Services {
+  const connectivity = new FakeBooleanSource();
+  const appLifecycle = new FakeBooleanSource();
+  connectivity.setValue(device.getState().isOnline);
+  device.subscribe((state, previousState) => {
+    if (state.isOnline !== previousState.isOnline) {
+      connectivity.setValue(state.isOnline);
+    }
+    // On a phone, the time or zone jumps while the app is in the background.
+    if (
+      state.clockOffsetMs !== previousState.clockOffsetMs ||
+      state.timezone !== previousState.timezone
+    ) {
+      appLifecycle.setValue(true);
+    }
+  });
+
+  function requireConnection<Message>(message: Message): Message {
+    if (!device.getState().isOnline) {
+      throw new Error('the fake device is offline');
+    }
+    return message;
+  }
+  const httpClient = createHttpClient('/api');
+  httpClient.interceptors.request.use(requireConnection);
+  httpClient.interceptors.response.use(requireConnection);
+
+  function recordSystemCall(description: string): void {
+    device.setState(state => ({ systemCalls: [...state.systemCalls, description] }));
+  }
+
+  return {
+    appLifecycle,
+    billing: createFakeBilling(() => device.getState().billingOutcome),
+    clipboard: { copyText: text => recordSystemCall(`Copy: ${text}`) },
+    clock: {
+      getNow: () => new Date(Date.now() + device.getState().clockOffsetMs),
+      getTimezone: () => device.getState().timezone,
+    },
+    connectivity,
+    DateTimePicker: FakeDateTimePicker,
+    deviceInfo: { name: 'Browser preview', appVersion: version },
+    haptics: { playConfirmation: () => recordSystemCall('Haptic feedback') },
+    httpClient,
+    keyValueStorage: new FakeStorage(),
+    secureStorage: new FakeStorage(),
+    sharing: { shareContent: async ({ message }) => recordSystemCall(`Share: ${message}`) },
+  };
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { BILLING_OUTCOMES } from '../fakes/fakeBilling';
+import type { PreviewPhone } from './previewPhone';
+
+interface ChoiceControlProps<Value extends string> {
+  title: string;
+  options: readonly Value[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+function ChoiceControl<Value extends string>({
+  title,
+  options,
+  value,
+  onChange,
+}: ChoiceControlProps<Value>): ReactElement {
+  return (
+    <section>
+      <h2>{title}</h2>
+      {options.map(option => (
+        <button key={option} aria-pressed={option === value} onClick={() => onChange(option)}>
+          {option}
+        </button>
+      ))}
+    </section>
+  );
+}
+
+export function DeviceControls({ phone: { device } }: { phone: PreviewPhone }): ReactElement {
+  const state = useStore(device);
+  return (
+    <>
+      <ChoiceControl
+        title="Connectivity"
+        options={['online', 'offline']}
+        value={state.isOnline ? 'online' : 'offline'}
+        onChange={value => device.setState({ isOnline: value === 'online' })}
+      />
+      <ChoiceControl
+        title="Result of the next purchase or restore"
+        options={BILLING_OUTCOMES}
+        value={state.billingOutcome}
+        onChange={billingOutcome => device.setState({ billingOutcome })}
+      />
+      <section>
+        <h2>Latest call to the system</h2>
+        <p>{state.systemCalls.at(-1) ?? 'None yet.'}</p>
+      </section>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+@font-face {
+  font-family: 'PretendardStd-Regular';
+  src: url('../../src/assets/fonts/PretendardStd-Regular.otf');
+}
+@font-face {
+  font-family: 'PretendardStd-Medium';
+  src: url('../../src/assets/fonts/PretendardStd-Medium.otf');
+}
+@font-face {
+  font-family: 'PretendardStd-SemiBold';
+  src: url('../../src/assets/fonts/PretendardStd-SemiBold.otf');
+}
+@font-face {
+  font-family: 'PretendardStd-Bold';
+  src: url('../../src/assets/fonts/PretendardStd-Bold.otf');
+}
+
+html,
+body,
+#root,
+#storybook-root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root,
+#storybook-root {
+  display: flex;
+  flex-direction: column;
+  overflow: clip;
+}
+/* A phone's scroll indicators take no width. */
+* {
+  scrollbar-width: none;
+}
