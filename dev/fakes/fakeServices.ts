@@ -54,6 +54,11 @@ export function createFakeServices(device: StoreApi<DeviceState>): Services {
     haptics: { playConfirmation: () => recordSystemCall('Haptic feedback') },
     httpClient,
     keyValueStorage: new FakeStorage(),
+    linking: {
+      dialNumber: async phoneNumber => recordSystemCall(`Dial: ${phoneNumber}`),
+      openUrl: async url => recordSystemCall(`Open: ${url}`),
+      openSettings: async () => recordSystemCall('Open settings'),
+    },
     secureStorage: new FakeStorage(),
     sharing: { shareContent: async ({ message }) => recordSystemCall(`Share: ${message}`) },
   };

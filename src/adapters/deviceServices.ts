@@ -6,6 +6,7 @@ import { createHttpClient } from '../api/httpClient';
 import type { Services } from '../services/services';
 import { activationCodeBilling } from './activationCodeBilling';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceLinking } from './deviceLinking';
 import { deviceSharing } from './deviceSharing';
 import { deviceAppLifecycle, deviceClock, deviceConnectivity } from './deviceState';
 import { deviceKeyValueStorage, deviceSecureStorage } from './deviceStorage';
@@ -29,6 +30,7 @@ export function createDeviceServices(apiUrl: string): Services {
     haptics: { playConfirmation: () => triggerHapticFeedback('impactLight') },
     httpClient: createHttpClient(apiUrl),
     keyValueStorage: deviceKeyValueStorage,
+    linking: deviceLinking,
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
   };

@@ -8,6 +8,7 @@ import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DeviceInfo } from './deviceInfo';
 import type { Haptics } from './haptics';
+import type { Linking } from './linking';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
@@ -24,6 +25,7 @@ export interface Services {
   /** An axios instance whose `baseURL` is the API address. It holds no session token. */
   httpClient: AxiosInstance;
   keyValueStorage: KeyValueStorage;
+  linking: Linking;
   secureStorage: SecureStorage;
   sharing: Sharing;
 }
