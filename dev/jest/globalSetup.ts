@@ -1,1 +1,7 @@
-export { createTemplateDatabase as default } from '../harness/templateDatabase';
+import { buildProductionServer } from '../harness/productionServer';
+import { createTemplateDatabase } from '../harness/templateDatabase';
+
+export default async function setUpNodeTests(): Promise<void> {
+  buildProductionServer();
+  await createTemplateDatabase();
+}
