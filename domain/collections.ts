@@ -1,13 +1,17 @@
 import type { z } from 'zod';
 import { crewRowSchemas } from './crew/rows';
+import { moneyRowSchemas } from './money/rows';
 import { notificationRowSchemas } from './notifications/rows';
 import { taskRowSchemas } from './tasks/rows';
+import { travelRowSchemas } from './travel/rows';
 
 /** Every synced collection. Its table is the snake_case name, and its route the kebab-case name. */
 export const rowSchemas = {
   ...crewRowSchemas,
+  ...moneyRowSchemas,
   ...notificationRowSchemas,
   ...taskRowSchemas,
+  ...travelRowSchemas,
 };
 
 export type CollectionName = keyof typeof rowSchemas;

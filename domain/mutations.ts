@@ -1,11 +1,15 @@
 import type { z } from 'zod';
 import { crewMutations } from './crew/mutations';
+import { moneyMutations } from './money/mutations';
 import { allTaskMutations } from './tasks/mutations';
+import { travelMutations } from './travel/mutations';
 
 /** Every write that works offline. Outboxes on phones store these names. */
 export const mutations = {
   ...crewMutations,
+  ...moneyMutations,
   ...allTaskMutations,
+  ...travelMutations,
 };
 
 export type MutationName = keyof typeof mutations;

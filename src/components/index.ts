@@ -1,5 +1,6 @@
 export * from './checklist/AddItemRow';
 export * from './checklist/ChecklistRow';
+export * from './forms/AmountField';
 export * from './forms/BareInput';
 export * from './forms/DateTimeRow';
 export * from './forms/FieldError';

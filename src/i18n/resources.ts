@@ -4,6 +4,7 @@ import more from '../features/more/locales/en.json';
 import onboarding from '../features/onboarding/locales/en.json';
 import subscription from '../features/subscription/locales/en.json';
 import tasks from '../features/tasks/locales/en.json';
+import travel from '../features/travel/locales/en.json';
 import unsavedEdits from '../features/unsavedEdits/locales/en.json';
 import common from './locales/en.json';
 
@@ -19,6 +20,7 @@ export const ENGLISH_RESOURCES = {
   onboarding,
   subscription,
   tasks,
+  travel,
   unsavedEdits,
 };
 

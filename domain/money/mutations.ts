@@ -1,0 +1,3 @@
+import { transactionMutations } from './transactionMutations';
+
+export const moneyMutations = { ...transactionMutations };
