@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { crewRowSchemas } from './crew/rows';
 import { moneyRowSchemas } from './money/rows';
 import { notificationRowSchemas } from './notifications/rows';
+import { recordRowSchemas } from './records/rows';
 import { taskRowSchemas } from './tasks/rows';
 import { travelRowSchemas } from './travel/rows';
 
@@ -10,6 +11,7 @@ export const rowSchemas = {
   ...crewRowSchemas,
   ...moneyRowSchemas,
   ...notificationRowSchemas,
+  ...recordRowSchemas,
   ...taskRowSchemas,
   ...travelRowSchemas,
 };

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { crewMutations } from './crew/mutations';
+import { allRecordMutations } from './records/mutations';
 import { moneyMutations } from './money/mutations';
 import { allTaskMutations } from './tasks/mutations';
 import { travelMutations } from './travel/mutations';
@@ -7,6 +8,7 @@ import { travelMutations } from './travel/mutations';
 /** Every write that works offline. Outboxes on phones store these names. */
 export const mutations = {
   ...crewMutations,
+  ...allRecordMutations,
   ...moneyMutations,
   ...allTaskMutations,
   ...travelMutations,

@@ -4,6 +4,7 @@ import type { Actor } from '../domain/core/mutation';
 import type { Store } from '../domain/core/store';
 import type { Subscription } from '../domain/subscription/status';
 import type { SyncResponse } from '../domain/sync/protocol';
+import type { AttachmentStorage } from './attachmentStorage';
 
 /** Methods that take a `Caller` reject with 401 when `tokenHash` matches no session. */
 export interface Caller {
@@ -104,6 +105,7 @@ export interface ServerStorage {
   accounts: AccountStorage;
   households: HouseholdStorage;
   rows: RowStorage;
+  attachments: AttachmentStorage;
   rateLimits: RateLimitStorage;
   jobs: JobStorage;
   changes: ChangeFeed;

@@ -6,6 +6,7 @@ export interface DeviceState {
   clockOffsetMs: number;
   timezone: string;
   billingOutcome: BillingOutcome;
+  isCameraAllowed: boolean;
   /** What the app handed to the operating system, oldest first. */
   systemCalls: string[];
 }
@@ -15,5 +16,6 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   clockOffsetMs: 0,
   timezone: 'Australia/Sydney',
   billingOutcome: 'active',
+  isCameraAllowed: true,
   systemCalls: [],
 };

@@ -6,6 +6,8 @@ import type { DeviceState } from './deviceState';
 import { createFakeBilling } from './fakeBilling';
 import { FakeBooleanSource } from './FakeBooleanSource';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeFileStorage } from './FakeFileStorage';
+import { createFakeImagePicker } from './fakeImagePicker';
 import { FakeStorage } from './FakeStorage';
 
 /** A fake for each device service, all driven by `device`. */
@@ -51,8 +53,10 @@ export function createFakeServices(device: StoreApi<DeviceState>): Services {
     connectivity,
     DateTimePicker: FakeDateTimePicker,
     deviceInfo: { name: 'Browser preview', appVersion: version },
+    fileStorage: new FakeFileStorage(),
     haptics: { playConfirmation: () => recordSystemCall('Haptic feedback') },
     httpClient,
+    imagePicker: createFakeImagePicker(() => device.getState().isCameraAllowed),
     keyValueStorage: new FakeStorage(),
     linking: {
       dialNumber: async phoneNumber => recordSystemCall(`Dial: ${phoneNumber}`),
@@ -60,6 +64,10 @@ export function createFakeServices(device: StoreApi<DeviceState>): Services {
       openSettings: async () => recordSystemCall('Open settings'),
     },
     secureStorage: new FakeStorage(),
-    sharing: { shareContent: async ({ message }) => recordSystemCall(`Share: ${message}`) },
+    sharing: {
+      shareContent: async ({ message, imageUris = [] }) =>
+        recordSystemCall([`Share: ${message}`, ...imageUris.map(() => '[image]')].join('\n')),
+      deleteSharedFiles: () => Promise.resolve(),
+    },
   };
 }

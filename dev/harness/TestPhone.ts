@@ -8,6 +8,7 @@ import { SessionManager } from '../../src/session/SessionManager';
 import type { VisibleData } from '../../src/sync/queryCache';
 import { FakeBooleanSource } from '../fakes/FakeBooleanSource';
 import { FakeClock } from '../fakes/FakeClock';
+import { FakeFileStorage } from '../fakes/FakeFileStorage';
 import { FakeStorage } from '../fakes/FakeStorage';
 import type { FakedServer } from './startFakedServer';
 import type { TestClient } from './TestClient';
@@ -19,6 +20,7 @@ type NetworkHook = (request: InternalAxiosRequestConfig) => void | Promise<void>
 /** The app's session and sync code, without screens, on fake storage and a real API. */
 export class TestPhone {
   readonly storage = new FakeStorage();
+  readonly fileStorage = new FakeFileStorage();
   readonly connectivity = new FakeBooleanSource();
   readonly appLifecycle = new FakeBooleanSource();
   readonly clock = new FakeClock();
@@ -46,9 +48,11 @@ export class TestPhone {
       appLifecycle: this.appLifecycle,
       clock: this.clock,
       connectivity: this.connectivity,
+      fileStorage: this.fileStorage,
       httpClient,
       keyValueStorage: this.storage,
       secureStorage: this.storage,
+      sharing: { shareContent: async () => {}, deleteSharedFiles: async () => {} },
     };
     this.sessionManager = new SessionManager(this.services);
   }

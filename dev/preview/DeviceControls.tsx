@@ -44,6 +44,12 @@ export function DeviceControls({ phone: { device } }: { phone: PreviewPhone }): 
         value={state.billingOutcome}
         onChange={billingOutcome => device.setState({ billingOutcome })}
       />
+      <ChoiceControl
+        title="Camera access"
+        options={['allowed', 'denied']}
+        value={state.isCameraAllowed ? 'allowed' : 'denied'}
+        onChange={value => device.setState({ isCameraAllowed: value === 'allowed' })}
+      />
       <section>
         <h2>Latest call to the system</h2>
         <p>{state.systemCalls.at(-1) ?? 'None yet.'}</p>

@@ -6,6 +6,7 @@ import type { Services } from '../../src/services/services';
 import { storeCredentials } from '../../src/session/SessionManager';
 import { INITIAL_DEVICE_STATE, type DeviceState } from '../fakes/deviceState';
 import { createFakeServices } from '../fakes/fakeServices';
+import { createBrowserFileStorage } from './browserFileStorage';
 import { createBrowserStorage } from './browserStorage';
 
 export interface PreviewPhone {
@@ -35,7 +36,12 @@ export function createPreviewPhone(): PreviewPhone {
   );
   const storage = createBrowserStorage(`phone-${phoneId}`);
   return {
-    services: { ...createFakeServices(device), keyValueStorage: storage, secureStorage: storage },
+    services: {
+      ...createFakeServices(device),
+      fileStorage: createBrowserFileStorage(`files-${phoneId}`),
+      keyValueStorage: storage,
+      secureStorage: storage,
+    },
     device,
     storeCredentials: credentials => storeCredentials(storage, credentials),
     async storeTestLogin(login) {

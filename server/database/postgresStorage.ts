@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { ServerStorage } from '../storage';
 import { createAccountStorage } from './accountStorage';
+import { createAttachmentStorage } from './attachmentStorage';
 import type { Database } from './Database';
 import { createHouseholdStorage } from './householdStorage';
 import { HouseholdTransactions } from './HouseholdTransactions';
@@ -21,6 +22,7 @@ export async function createPostgresStorage(
     accounts: createAccountStorage(database),
     households: createHouseholdStorage(database, transactions, changeFeed),
     rows: createRowStorage(transactions),
+    attachments: createAttachmentStorage(transactions),
     rateLimits: createRateLimitStorage(database),
     jobs: createJobStorage(database, changeFeed),
     changes: changeFeed,

@@ -6,6 +6,8 @@ import { createHttpClient } from '../api/httpClient';
 import type { Services } from '../services/services';
 import { activationCodeBilling } from './activationCodeBilling';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceFileStorage } from './deviceFileStorage';
+import { deviceImagePicker } from './deviceImagePicker';
 import { deviceLinking } from './deviceLinking';
 import { deviceSharing } from './deviceSharing';
 import { deviceAppLifecycle, deviceClock, deviceConnectivity } from './deviceState';
@@ -27,8 +29,10 @@ export function createDeviceServices(apiUrl: string): Services {
     connectivity: deviceConnectivity,
     DateTimePicker: DeviceDateTimePicker,
     deviceInfo: { name: getDeviceName(), appVersion: version },
+    fileStorage: deviceFileStorage,
     haptics: { playConfirmation: () => triggerHapticFeedback('impactLight') },
     httpClient: createHttpClient(apiUrl),
+    imagePicker: deviceImagePicker,
     keyValueStorage: deviceKeyValueStorage,
     linking: deviceLinking,
     secureStorage: deviceSecureStorage,

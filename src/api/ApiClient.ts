@@ -7,7 +7,9 @@ export interface ApiCall {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   query?: Record<string, string | number | null>;
+  /** A `Uint8Array` sends its whole buffer. Any other object is sent as JSON. */
   body?: object;
+  responseType?: 'arraybuffer';
   headers?: Record<string, string>;
   signal?: AbortSignal;
   /** The longest interval without progress. */
@@ -49,9 +51,11 @@ export class ApiClient {
         url: call.path,
         params: call.query,
         data: call.body,
+        responseType: call.responseType,
         headers: { ...call.headers, authorization: this.token && `Bearer ${this.token}` },
         signal: controller.signal,
         onDownloadProgress: restartTimer,
+        onUploadProgress: restartTimer,
       }));
     } catch (error) {
       throw toRequestError(error);

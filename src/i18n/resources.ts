@@ -2,6 +2,7 @@ import crew from '../features/crew/locales/en.json';
 import help from '../features/help/locales/en.json';
 import more from '../features/more/locales/en.json';
 import onboarding from '../features/onboarding/locales/en.json';
+import records from '../features/records/locales/en.json';
 import subscription from '../features/subscription/locales/en.json';
 import tasks from '../features/tasks/locales/en.json';
 import travel from '../features/travel/locales/en.json';
@@ -18,6 +19,7 @@ export const ENGLISH_RESOURCES = {
   help,
   more,
   onboarding,
+  records,
   subscription,
   tasks,
   travel,

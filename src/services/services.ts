@@ -7,7 +7,9 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DeviceInfo } from './deviceInfo';
+import type { FileStorage } from './fileStorage';
 import type { Haptics } from './haptics';
+import type { ImagePicker } from './imagePicker';
 import type { Linking } from './linking';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -21,9 +23,11 @@ export interface Services {
   connectivity: Connectivity;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   deviceInfo: DeviceInfo;
+  fileStorage: FileStorage;
   haptics: Haptics;
   /** An axios instance whose `baseURL` is the API address. It holds no session token. */
   httpClient: AxiosInstance;
+  imagePicker: ImagePicker;
   keyValueStorage: KeyValueStorage;
   linking: Linking;
   secureStorage: SecureStorage;

@@ -4,6 +4,8 @@ import { ApiClient } from '../api/ApiClient';
 import type { Services } from '../services/services';
 import { LocalDatabase } from '../sync/LocalDatabase';
 import { purgeArea } from '../sync/personStorage';
+import { PhotoStore } from '../sync/photos/PhotoStore';
+import { PhotoSyncLoop } from '../sync/photos/PhotoSyncLoop';
 import { createQueryClient } from '../sync/queryCache';
 import { SyncLoop } from '../sync/SyncLoop';
 
@@ -11,7 +13,14 @@ const CLOCK_CHECK_INTERVAL_MS = 10_000;
 
 export type SessionServices = Pick<
   Services,
-  'appLifecycle' | 'clock' | 'connectivity' | 'httpClient' | 'keyValueStorage' | 'secureStorage'
+  | 'appLifecycle'
+  | 'clock'
+  | 'connectivity'
+  | 'fileStorage'
+  | 'httpClient'
+  | 'keyValueStorage'
+  | 'secureStorage'
+  | 'sharing'
 >;
 
 /** Everything that the phone runs and stores for one signed-in person. */
@@ -22,6 +31,8 @@ export class PersonSession {
   readonly queryClient = createQueryClient();
   readonly database: LocalDatabase;
   readonly syncLoop: SyncLoop;
+  readonly photos: PhotoStore;
+  private readonly photoSyncLoop: PhotoSyncLoop;
   private readonly services: SessionServices;
   private cleanups: (() => void)[] = [];
 
@@ -31,19 +42,27 @@ export class PersonSession {
     this.api = new ApiClient(services.httpClient, token);
     this.database = new LocalDatabase(personId, services, this.queryClient);
     this.syncLoop = new SyncLoop(this.api, this.database, this.queryClient);
+    this.photos = new PhotoStore(personId, services, this.database, this.queryClient);
+    this.photoSyncLoop = new PhotoSyncLoop(this, this.queryClient);
   }
 
   async start(onUnauthenticated: () => void): Promise<void> {
     await this.database.open();
+    await this.photos.open();
     const clockTimer = setInterval(() => void this.database.checkClock(), CLOCK_CHECK_INTERVAL_MS);
     this.cleanups = [
       () => clearInterval(clockTimer),
-      this.services.connectivity.onChange(isOnline => this.syncLoop.setOnline(isOnline)),
+      this.services.connectivity.onChange(isOnline => {
+        this.syncLoop.setOnline(isOnline);
+        this.photoSyncLoop.requestTransfers();
+      }),
       this.services.appLifecycle.onChange(isForeground => {
         void this.database.checkClock();
         this.syncLoop.setForeground(isForeground);
+        this.photoSyncLoop.requestTransfers();
       }),
     ];
+    void this.photoSyncLoop.run();
     void this.syncLoop.run().then(outcome => {
       if (outcome === 'unauthenticated') {
         onUnauthenticated();
@@ -54,22 +73,26 @@ export class PersonSession {
   async stop(): Promise<void> {
     this.cleanups.forEach(cleanup => cleanup());
     this.syncLoop.stop();
-    await this.database.close();
+    this.photoSyncLoop.stop();
+    await Promise.all([this.database.close(), this.photos.close()]);
   }
 
   /** Removes what the server also holds. Call it after `stop`. */
   async purgeCachedData(): Promise<void> {
     await purgeArea(this.services.keyValueStorage, this.personId, 'cache');
+    await this.photos.purgeFiles(this.photos.listUnsentPhotos());
+    await this.services.sharing.deleteSharedFiles();
   }
 
   /** Removes what only this phone holds. Call it after `stop`. */
   async purgeUnsentData(): Promise<void> {
     await purgeArea(this.services.keyValueStorage, this.personId, 'unsent');
+    await this.photos.purgeFiles();
   }
 
   countUnsentEdits(): number {
     const { pendingEditCount, failedEntries } = this.database.getVisibleData();
-    return pendingEditCount + failedEntries.length;
+    return pendingEditCount + failedEntries.length + this.photos.listUnsentPhotos().length;
   }
 
   readonly mutate: Mutate = async (mutationName, input) => {

@@ -3,11 +3,10 @@ import { mutations } from '../../domain/mutations';
 import { buildMutationRequest } from '../../domain/sync/mutationRequest';
 import { EDITED_AT_HEADER, IDEMPOTENCY_KEY_HEADER } from '../../domain/sync/protocol';
 import type { ApiClient } from '../api/ApiClient';
-import { getErrorCode, hasStatus, isTransientError } from '../api/apiErrors';
+import { getErrorCode, hasStatus } from '../api/apiErrors';
 import type { LocalDatabase } from './LocalDatabase';
 import type { OutboxEntry } from './outboxEntry';
-
-const MAX_SERVER_FAULT_COUNT = 3;
+import { RetryPolicy } from './RetryPolicy';
 
 /** Sends the outbox in order, one entry at a time. */
 export class OutboxSender {
@@ -15,7 +14,7 @@ export class OutboxSender {
   readonly acknowledgedEntryIds = new Set<string>();
   private readonly api: ApiClient;
   private readonly database: LocalDatabase;
-  private serverFaultCount = 0;
+  private readonly retryPolicy = new RetryPolicy();
 
   constructor(api: ApiClient, database: LocalDatabase) {
     this.api = api;
@@ -28,7 +27,7 @@ export class OutboxSender {
       // An entry leaves the queue during this loop when an earlier one that it depends on fails.
       if (!this.acknowledgedEntryIds.has(entry.id) && !this.hasFailed(entry)) {
         await this.sendEntry(entry, signal);
-        this.serverFaultCount = 0;
+        this.retryPolicy.resetFaultCount();
       }
     }
   }
@@ -49,7 +48,7 @@ export class OutboxSender {
         signal,
       });
     } catch (error) {
-      if (this.shouldRetry(error)) {
+      if (this.retryPolicy.shouldRetry(error)) {
         throw error;
       }
       const isAlreadyDeleted = mutation.method === 'DELETE' && hasStatus(error, 404);
@@ -59,13 +58,5 @@ export class OutboxSender {
       }
     }
     this.acknowledgedEntryIds.add(entry.id);
-  }
-
-  private shouldRetry(error: unknown): boolean {
-    if (hasStatus(error, 500)) {
-      this.serverFaultCount++;
-      return this.serverFaultCount < MAX_SERVER_FAULT_COUNT;
-    }
-    return isTransientError(error) || hasStatus(error, 401);
   }
 }

@@ -1,5 +1,6 @@
 import type { JobStorage, RateLimitStorage, ServerStorage } from '../../../server/storage';
 import { createMemoryAccounts } from './memoryAccounts';
+import { createMemoryAttachments } from './memoryAttachments';
 import { createMemoryHouseholds } from './memoryHouseholds';
 import { createMemoryRows } from './memoryRows';
 import { MemoryState } from './MemoryState';
@@ -45,10 +46,12 @@ function createMemoryJobs(state: MemoryState): JobStorage {
 /** The server's storage in memory. It answers every sync that has a change with a snapshot. */
 export function createMemoryStorage(): ServerStorage {
   const state = new MemoryState();
+  const rows = createMemoryRows(state);
   return {
     accounts: createMemoryAccounts(state),
     households: createMemoryHouseholds(state),
-    rows: createMemoryRows(state),
+    rows,
+    attachments: createMemoryAttachments(state, rows),
     rateLimits: createMemoryRateLimits(),
     jobs: createMemoryJobs(state),
     changes: {

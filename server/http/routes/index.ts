@@ -1,5 +1,6 @@
 import type { ServerDependencies } from '../../dependencies';
 import type { Route } from '../router';
+import { createAttachmentRoutes } from './attachmentRoutes';
 import { createAuthRoutes } from './authRoutes';
 import { createCollectionRoutes } from './collectionRoutes';
 import { createHouseholdRoutes } from './householdRoutes';
@@ -15,6 +16,7 @@ export function createRoutes(
   return [
     { method: 'GET', path: '/health', handle: () => dependencies.storage.checkHealth() },
     createSyncRoute(dependencies, shutdownSignal),
+    ...createAttachmentRoutes(dependencies),
     ...createAuthRoutes(dependencies),
     ...createCollectionRoutes(dependencies),
     ...createHouseholdRoutes(dependencies),
