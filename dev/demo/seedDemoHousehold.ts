@@ -10,6 +10,7 @@ import type { FakedServer } from '../harness/startFakedServer';
 import { TEST_LOGINS } from '../testLogins';
 import { DEMO_TIMEZONE, type DemoHousehold } from './demoHousehold';
 import { seedTasks } from './seedTasks';
+import { seedTravel } from './seedTravel';
 
 /** Creates the demo household through the API, unless the database already holds it. */
 export async function seedDemoHousehold(server: FakedServer): Promise<void> {
@@ -40,4 +41,5 @@ export async function seedDemoHousehold(server: FakedServer): Promise<void> {
   };
 
   await seedTasks(household);
+  await seedTravel(household);
 }

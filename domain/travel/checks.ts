@@ -1,4 +1,3 @@
-import { compareItemOrder } from '../checklists/checklist';
 import { compareStrings } from '../core/lists';
 import type { CheckItem, ChecklistName, SetupType } from './rows';
 
@@ -24,9 +23,9 @@ export function listCheckItems(
   items: readonly CheckItem[],
   { tripId, setupType }: CheckScope,
 ): CheckItem[] {
-  return items
-    .filter(item => item.tripId === tripId && (tripId !== null || item.setupType === setupType))
-    .sort(compareItemOrder);
+  return items.filter(
+    item => item.tripId === tripId && (tripId !== null || item.setupType === setupType),
+  );
 }
 
 export function hasTemplate(item: CheckItem, items: readonly CheckItem[]): boolean {

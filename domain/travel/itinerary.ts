@@ -54,3 +54,12 @@ export function findEntryForNight(
     itinerary.filter(entry => entry.checkIn <= date && date < getCheckOutDate(entry)).at(-1) ?? null
   );
 }
+
+/** The first night without a stay, from `today` onward. */
+export function findNextUnbookedDate(
+  itinerary: readonly ItineraryEntry[],
+  today: string,
+): string | null {
+  const gap = itinerary.find(entry => entry.stay === null && getCheckOutDate(entry) > today);
+  return gap ? getLaterDate(gap.checkIn, today) : null;
+}

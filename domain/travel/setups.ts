@@ -16,3 +16,12 @@ export function matchesSetup(
 export function listSelectedSetupTypes(travelSetups: Table<'travelSetups'>): SetupType[] {
   return SETUP_TYPES.filter(setupType => travelSetups.get(getTravelSetupId(setupType))?.isSelected);
 }
+
+export function toggleSetupType(
+  setupTypes: readonly SetupType[],
+  setupType: SetupType,
+): SetupType[] {
+  return setupTypes.includes(setupType)
+    ? setupTypes.filter(otherType => otherType !== setupType)
+    : [...setupTypes, setupType];
+}

@@ -67,6 +67,10 @@ export function calculateTripTotals(
   return { budgetCents, spentCents, remainingCents: budgetCents - spentCents };
 }
 
+export function isOverBudget({ budgetCents, remainingCents }: TripTotals): boolean {
+  return budgetCents > 0 && remainingCents < 0;
+}
+
 export function calculateCheckProgress(items: readonly CheckItem[]): Progress {
   return { checkedCount: items.filter(item => item.done).length, itemCount: items.length };
 }

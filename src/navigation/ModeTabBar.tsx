@@ -1,5 +1,9 @@
+import { faBasketShopping } from '@fortawesome/free-solid-svg-icons/faBasketShopping';
+import { faClipboardCheck } from '@fortawesome/free-solid-svg-icons/faClipboardCheck';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { faSuitcase } from '@fortawesome/free-solid-svg-icons/faSuitcase';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components';
@@ -9,7 +13,13 @@ const MORE_TAB = { name: 'More', icon: faEllipsis } as const;
 
 export const MODE_TABS = {
   home: [{ name: 'Week', icon: faListCheck }, MORE_TAB],
-  travel: [MORE_TAB],
+  travel: [
+    { name: 'Trips', icon: faRoute },
+    { name: 'Packing', icon: faSuitcase },
+    { name: 'BuyList', icon: faBasketShopping },
+    { name: 'Checks', icon: faClipboardCheck },
+    MORE_TAB,
+  ],
 } as const;
 
 interface ModeTabBarProps {

@@ -9,6 +9,7 @@ import {
 } from '../features/onboarding';
 import { subscriptionScreens } from '../features/subscription';
 import { taskScreens, WeekScreen } from '../features/tasks';
+import { travelScreens, travelTabScreens } from '../features/travel';
 import { unsavedEditsScreens } from '../features/unsavedEdits';
 import type { RouteName, ScreenProps } from './types';
 
@@ -23,6 +24,7 @@ export const SCREEN_GROUPS = {
   unsubscribed: { ...subscriptionScreens },
   tabs: {
     Week: WeekScreen,
+    ...travelTabScreens,
     More: MoreScreen,
   },
   /** Pushed above the tabs. */
@@ -30,6 +32,7 @@ export const SCREEN_GROUPS = {
     ...crewScreens,
     ...subscriptionScreens,
     ...taskScreens,
+    ...travelScreens,
     ...unsavedEditsScreens,
   },
 } satisfies Record<string, ScreenGroup>;

@@ -8,6 +8,7 @@ import type { MoreRouteParams } from '../features/more';
 import type { OnboardingRouteParams } from '../features/onboarding';
 import type { SubscriptionRouteParams } from '../features/subscription';
 import type { TaskRouteParams } from '../features/tasks';
+import type { TravelRouteParams } from '../features/travel';
 import type { UnsavedEditsRouteParams } from '../features/unsavedEdits';
 
 export type FeatureRouteParams = CrewRouteParams &
@@ -15,6 +16,7 @@ export type FeatureRouteParams = CrewRouteParams &
   OnboardingRouteParams &
   SubscriptionRouteParams &
   TaskRouteParams &
+  TravelRouteParams &
   UnsavedEditsRouteParams;
 
 export type RouteName = keyof FeatureRouteParams;

@@ -1,3 +1,4 @@
+import { faBasketShopping } from '@fortawesome/free-solid-svg-icons/faBasketShopping';
 import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
 import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
 import type { IconDefinition } from '../../components';
@@ -21,6 +22,10 @@ interface MenuGroup {
 }
 
 const MENU_GROUPS: MenuGroup[] = [
+  {
+    name: 'planning',
+    rows: [{ routeName: 'BuyList', icon: faBasketShopping, mode: 'home' }],
+  },
   {
     name: 'household',
     rows: [

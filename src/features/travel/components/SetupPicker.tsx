@@ -1,0 +1,83 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SETUP_TYPES, type SetupType } from '../../../../domain/travel/rows';
+import { SetupScene } from '../../../assets/illustrations/SetupScene';
+import { FlatTouchable, Icon, Text } from '../../../components';
+import { createThemedStyles, radius, spacing } from '../../../theme';
+
+const MIN_TILE_WIDTH = 108;
+
+interface SetupPickerProps {
+  label: string;
+  role: 'radio' | 'checkbox';
+  selectedSetupTypes: readonly SetupType[];
+  onPress: (setupType: SetupType) => void;
+}
+
+/** A picture tile for each setup. Narrow screens and large text get fewer columns. */
+export function SetupPicker({
+  label,
+  role,
+  selectedSetupTypes,
+  onPress,
+}: SetupPickerProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('travel');
+  return (
+    <View role="group" aria-label={label} style={styles.grid}>
+      {SETUP_TYPES.map(setupType => {
+        const isSelected = selectedSetupTypes.includes(setupType);
+        const name = t(`setups.${setupType}`);
+        return (
+          <FlatTouchable
+            key={setupType}
+            role={role}
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onPress(setupType)}
+            style={[styles.tile, isSelected && styles.selectedTile]}
+          >
+            <SetupScene setupType={setupType} style={styles.scene} />
+            <View style={styles.caption}>
+              {/* With one word a line, the longest word sets the tile's width at any text size. */}
+              <Text variant="label" align="center" color={isSelected ? 'primary' : 'text'}>
+                {name.replace(' ', '\n')}
+              </Text>
+            </View>
+            {isSelected && (
+              <View style={styles.tick}>
+                <Icon icon={faCheck} size={14} color="onPrimary" />
+              </View>
+            )}
+          </FlatTouchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
+  tile: {
+    flexGrow: 1,
+    minWidth: MIN_TILE_WIDTH,
+    borderRadius: radius.field,
+    borderWidth: 2,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  selectedTile: { borderColor: colors.primary, backgroundColor: colors.tint },
+  scene: { height: 72 },
+  caption: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: 6 },
+  tick: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+}));
