@@ -9,6 +9,7 @@ import {
 import type { FakedServer } from '../harness/startFakedServer';
 import { TEST_LOGINS } from '../testLogins';
 import { DEMO_TIMEZONE, type DemoHousehold } from './demoHousehold';
+import { seedRecords } from './seedRecords';
 import { seedTasks } from './seedTasks';
 import { seedTravel } from './seedTravel';
 
@@ -40,6 +41,7 @@ export async function seedDemoHousehold(server: FakedServer): Promise<void> {
     today: getLocalDate(server.clock.getNow(), DEMO_TIMEZONE),
   };
 
+  await seedRecords(household);
   await seedTasks(household);
   await seedTravel(household);
 }

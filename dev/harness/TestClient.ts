@@ -23,16 +23,26 @@ export class TestClient {
     body?: object,
     headers: Record<string, string> = {},
   ): Promise<Result> {
+    const response = await this.fetchResponse(method, path, body && JSON.stringify(body), headers);
+    return (await response.json()) as Result;
+  }
+
+  async fetchResponse(
+    method: string,
+    path: string,
+    body?: RequestInit['body'],
+    headers: Record<string, string> = {},
+  ): Promise<Response> {
     const response = await fetch(this.apiUrl + path, {
       method,
-      body: body && JSON.stringify(body),
+      body,
       headers: this.token === '' ? headers : { ...headers, authorization: `Bearer ${this.token}` },
     });
     if (!response.ok) {
       const { error } = (await response.json()) as { error: { code: string; message: string } };
       throw new RequestError(response.status, error.code, error.message);
     }
-    return (await response.json()) as Result;
+    return response;
   }
 
   async mutate<Name extends MutationName>(

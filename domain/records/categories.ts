@@ -28,3 +28,7 @@ export function getKnownCategory(record: Classification): Category {
   const categories: readonly Category[] = CATEGORIES_BY_KIND[getRecordKind(record)];
   return categories.find(category => category === record.category) ?? 'other';
 }
+
+export function getKindArea(kind: RecordKind): RecordArea {
+  return kind === 'medication' || kind === 'emergencyContact' ? 'health' : kind;
+}

@@ -25,3 +25,8 @@ export function listScheduledDoses(
     loggedDose: loggedDoses.find(dose => dose.dueTime === dueTime),
   }));
 }
+
+/** One id for each minute, so that a double tap logs one dose. */
+export function deriveUnscheduledDoseId(recordId: string, takenAt: Date): string {
+  return deriveId('medicationDose', recordId, takenAt.toISOString().slice(0, 16));
+}

@@ -1,6 +1,7 @@
 import { faBasketShopping } from '@fortawesome/free-solid-svg-icons/faBasketShopping';
 import { faClipboardCheck } from '@fortawesome/free-solid-svg-icons/faClipboardCheck';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faSuitcase } from '@fortawesome/free-solid-svg-icons/faSuitcase';
@@ -12,7 +13,7 @@ import { useTheme } from '../theme';
 const MORE_TAB = { name: 'More', icon: faEllipsis } as const;
 
 export const MODE_TABS = {
-  home: [{ name: 'Week', icon: faListCheck }, MORE_TAB],
+  home: [{ name: 'Week', icon: faListCheck }, { name: 'Records', icon: faFolderOpen }, MORE_TAB],
   travel: [
     { name: 'Trips', icon: faRoute },
     { name: 'Packing', icon: faSuitcase },

@@ -8,6 +8,7 @@ import { formatShortDate } from '../i18n/format';
 import { usePersonSession } from '../session/sessionContexts';
 import { usePreferences } from '../store/preferences';
 import { useActor, useHousehold, useSyncStatus, useToday, useVisibleData } from '../sync/hooks';
+import { useFailedPhotos } from '../sync/photos/hooks';
 import type { AppMode } from '../theme';
 import { MODE_TABS } from './ModeTabBar';
 import { listStatusBanners, type AppStatus } from './statusBanners';
@@ -44,7 +45,7 @@ function useAppStatus(): AppStatus {
   return {
     isOffline,
     syncErrorCode: errorCode,
-    failedEditCount: useVisibleData(data => data.failedEntries.length),
+    failedEditCount: useVisibleData(data => data.failedEntries.length) + useFailedPhotos().length,
     isReadOnly: subscriptionStatus === 'expired',
     isOwner: role === 'owner',
     graceEndText: graceEnd && formatShortDate(getLocalDate(graceEnd, timezone), today),

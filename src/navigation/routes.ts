@@ -7,6 +7,7 @@ import {
   signInScreens,
   StorageFailureScreen,
 } from '../features/onboarding';
+import { recordScreens } from '../features/records';
 import { subscriptionScreens } from '../features/subscription';
 import { taskScreens, WeekScreen } from '../features/tasks';
 import { travelScreens, travelTabScreens } from '../features/travel';
@@ -24,12 +25,14 @@ export const SCREEN_GROUPS = {
   unsubscribed: { ...subscriptionScreens },
   tabs: {
     Week: WeekScreen,
+    Records: recordScreens.Records,
     ...travelTabScreens,
     More: MoreScreen,
   },
   /** Pushed above the tabs. */
   signedIn: {
     ...crewScreens,
+    ...recordScreens,
     ...subscriptionScreens,
     ...taskScreens,
     ...travelScreens,

@@ -6,6 +6,7 @@ import type {
 import type { CrewRouteParams } from '../features/crew';
 import type { MoreRouteParams } from '../features/more';
 import type { OnboardingRouteParams } from '../features/onboarding';
+import type { RecordRouteParams } from '../features/records';
 import type { SubscriptionRouteParams } from '../features/subscription';
 import type { TaskRouteParams } from '../features/tasks';
 import type { TravelRouteParams } from '../features/travel';
@@ -14,6 +15,7 @@ import type { UnsavedEditsRouteParams } from '../features/unsavedEdits';
 export type FeatureRouteParams = CrewRouteParams &
   MoreRouteParams &
   OnboardingRouteParams &
+  RecordRouteParams &
   SubscriptionRouteParams &
   TaskRouteParams &
   TravelRouteParams &

@@ -1,5 +1,9 @@
 import { faBasketShopping } from '@fortawesome/free-solid-svg-icons/faBasketShopping';
 import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
+import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
+import { faHeartPulse } from '@fortawesome/free-solid-svg-icons/faHeartPulse';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
 import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
 import type { IconDefinition } from '../../components';
 import type { AppMode, Tone } from '../../theme';
@@ -23,8 +27,19 @@ interface MenuGroup {
 
 const MENU_GROUPS: MenuGroup[] = [
   {
+    name: 'private',
+    rows: [
+      { routeName: 'Health', icon: faHeartPulse, tone: 'private' },
+      { routeName: 'PrivateNotes', icon: faLock, tone: 'private' },
+      { routeName: 'LifePlans', icon: faSeedling, tone: 'private' },
+    ],
+  },
+  {
     name: 'planning',
-    rows: [{ routeName: 'BuyList', icon: faBasketShopping, mode: 'home' }],
+    rows: [
+      { routeName: 'BuyList', icon: faBasketShopping, mode: 'home' },
+      { routeName: 'Records', icon: faFolderOpen, mode: 'travel' },
+    ],
   },
   {
     name: 'household',

@@ -11,6 +11,7 @@ import {
 } from '../../i18n/format';
 import { NAMESPACES } from '../../i18n/resources';
 import type { OutboxEntry } from '../../sync/outboxEntry';
+import type { QueuedPhoto } from '../../sync/photos/photoState';
 
 export interface UnsavedEdit {
   id: string;
@@ -18,13 +19,21 @@ export interface UnsavedEdit {
   editedAt: string;
   /** What the person entered, one value a line. */
   contentLines: string[];
+  photoUri?: string;
   reason: string;
 }
 
 const TITLE_FIELD_NAMES = ['title', 'name', 'displayName', 'text', 'place'];
 
 /** Fields that hold the user's own words. Other strings are ids and enum values. */
-const TEXT_FIELD_NAMES = [...TITLE_FIELD_NAMES, 'body', 'note'];
+const TEXT_FIELD_NAMES = [
+  ...TITLE_FIELD_NAMES,
+  'body',
+  'dose',
+  'relationship',
+  'phoneNumber',
+  'note',
+];
 
 function listContentLines(fieldName: string, value: unknown): string[] {
   if (typeof value === 'object' && value !== null) {
@@ -49,12 +58,33 @@ function listContentLines(fieldName: string, value: unknown): string[] {
 
 /** The title of the edited row, if the phone still holds it. An occurrence takes its task's. */
 function listRowTitles({ input }: OutboxEntry, tables: Tables): string[] {
-  const rowId = String(input.seriesId ?? input.id);
+  const rowId = String(input.seriesId ?? input.recordId ?? input.id);
   return Object.values(tables)
     .flatMap(table => Object.entries(table.get(rowId) ?? {}))
     .flatMap(([name, value]) =>
       TITLE_FIELD_NAMES.includes(name) ? listContentLines(name, value) : [],
     );
+}
+
+function formatEditTime(instant: string, timezone: string): string {
+  return joinDetails(
+    formatDateWithYear(getLocalDate(instant, timezone)),
+    formatInstantTime(instant, timezone),
+  );
+}
+
+export function describeUnsavedPhoto(
+  photo: QueuedPhoto,
+  tables: Tables,
+  timezone: string,
+): UnsavedEdit {
+  return {
+    id: photo.id,
+    action: i18n.t('unsavedEdits:addPhoto'),
+    editedAt: formatEditTime(photo.addedAt, timezone),
+    contentLines: listContentLines('title', tables.records.get(photo.recordId)?.title),
+    reason: describeErrorCode(photo.errorCode ?? 'unexpected'),
+  };
 }
 
 export function describeUnsavedEdit(
@@ -65,10 +95,7 @@ export function describeUnsavedEdit(
   return {
     id: entry.id,
     action: i18n.t(`edits.${entry.mutationName}`, { ns: NAMESPACES, defaultValue: '' }),
-    editedAt: joinDetails(
-      formatDateWithYear(getLocalDate(entry.editedAt, timezone)),
-      formatInstantTime(entry.editedAt, timezone),
-    ),
+    editedAt: formatEditTime(entry.editedAt, timezone),
     contentLines: [
       ...new Set([...listRowTitles(entry, tables), ...listContentLines('input', entry.input)]),
     ],

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { ignoreEvent, LONG_TITLE } from '../../../../dev/storybook/fixtures';
+import { buildPhotoUri } from '../../../../dev/storybook/recordFixtures';
 import { describeErrorCode } from '../../../i18n/errorMessages';
 import { UnsavedEditsView } from './UnsavedEditsScreen.view';
 
@@ -25,4 +26,18 @@ export const Filled: Story = {
     ],
   },
   parameters: { failedEditCount: 1 },
+};
+export const Photo: Story = {
+  args: {
+    edits: [
+      {
+        id: 'photo',
+        action: 'Add a photo',
+        editedAt: '11 January 2027 · 9:05 am',
+        contentLines: ['Dishwasher'],
+        photoUri: buildPhotoUri('#8A7560'),
+        reason: describeErrorCode('photo_limit_reached'),
+      },
+    ],
+  },
 };

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation, showErrorToast } from '../../../components';
 import { usePersonSession } from '../../../session/sessionContexts';
 import { useActor, useVisibleData } from '../../../sync/hooks';
-import { describeUnsavedEdit } from '../describeUnsavedEdit';
+import { useFailedPhotos, usePhotoState } from '../../../sync/photos/hooks';
+import { describeUnsavedEdit, describeUnsavedPhoto } from '../describeUnsavedEdit';
 import { UnsavedEditsView } from './UnsavedEditsScreen.view';
 
 export function UnsavedEditsScreen(): ReactElement {
@@ -11,8 +12,22 @@ export function UnsavedEditsScreen(): ReactElement {
   const session = usePersonSession();
   const { timezone } = useActor();
   const { failedEntries, tables } = useVisibleData(data => data);
+  const failedPhotos = useFailedPhotos();
+  const { urisById } = usePhotoState();
+  const edits = [
+    ...failedEntries.map(entry => describeUnsavedEdit(entry, tables, timezone)),
+    ...failedPhotos.map(photo => ({
+      ...describeUnsavedPhoto(photo, tables, timezone),
+      photoUri: urisById.get(photo.id),
+    })),
+  ];
+  const isPhotoId = (id: string): boolean => failedPhotos.some(photo => photo.id === id);
 
-  async function discardEdit(entryId: string): Promise<void> {
+  function retryEdit(id: string): Promise<void> {
+    return isPhotoId(id) ? session.photos.setStatus(id, 'pending') : session.retryEdit(id);
+  }
+
+  async function discardEdit(id: string): Promise<void> {
     if (
       await requestConfirmation({
         title: t('discardTitle'),
@@ -21,15 +36,17 @@ export function UnsavedEditsScreen(): ReactElement {
         isDestructive: true,
       })
     ) {
-      await session.database.discardEntry(entryId);
+      await (isPhotoId(id)
+        ? session.photos.discardPhotos([id])
+        : session.database.discardEntry(id));
     }
   }
 
   return (
     <UnsavedEditsView
-      edits={failedEntries.map(entry => describeUnsavedEdit(entry, tables, timezone))}
-      onRetry={entryId => void session.retryEdit(entryId).catch(showErrorToast)}
-      onDiscard={entryId => void discardEdit(entryId).catch(showErrorToast)}
+      edits={edits}
+      onRetry={id => void retryEdit(id).catch(showErrorToast)}
+      onDiscard={id => void discardEdit(id).catch(showErrorToast)}
     />
   );
 }

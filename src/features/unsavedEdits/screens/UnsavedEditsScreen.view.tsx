@@ -1,7 +1,7 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Button, CardList, EmptyState, ErrorBanner, Screen, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import type { UnsavedEdit } from '../describeUnsavedEdit';
@@ -27,6 +27,9 @@ export function UnsavedEditsView({
           <Text variant="supporting">{edit.editedAt}</Text>
         </View>
         {edit.contentLines.length > 0 && <Text selectable>{edit.contentLines.join('\n')}</Text>}
+        {edit.photoUri !== undefined && (
+          <Image source={{ uri: edit.photoUri }} resizeMode="contain" style={styles.photo} />
+        )}
         <ErrorBanner message={edit.reason} />
         <View style={styles.buttons}>
           <Button
@@ -60,6 +63,7 @@ export function UnsavedEditsView({
 
 const styles = StyleSheet.create({
   edit: { padding: spacing.l, gap: spacing.m },
+  photo: { height: 280 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
   button: { flexGrow: 1 },
 });

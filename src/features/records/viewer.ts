@@ -1,0 +1,33 @@
+import type { Table } from '../../../domain/core/tables';
+import { isAppUser } from '../../../domain/crew/persons';
+import type { Person } from '../../../domain/crew/rows';
+import { canEditRecord } from '../../../domain/records/permissions';
+import type { RecordRow } from '../../../domain/records/rows';
+
+/** The signed-in person, and what a view needs to describe a record to them. */
+export interface Viewer {
+  personId: string;
+  persons: Table<'persons'>;
+  today: string;
+  timezone: string;
+}
+
+function listPersons({ persons }: Viewer): Person[] {
+  return [...persons.values()].sort((left, right) => left.colorIndex - right.colorIndex);
+}
+
+export function listOtherAppUsers(viewer: Viewer): Person[] {
+  return listPersons(viewer).filter(person => isAppUser(person) && person.id !== viewer.personId);
+}
+
+export function listPersonsInCare(viewer: Viewer): Person[] {
+  return listPersons(viewer).filter(person => person.carerId === viewer.personId);
+}
+
+export function getPersonName({ persons }: Viewer, personId: string): string {
+  return persons.get(personId)?.displayName ?? '';
+}
+
+export function canViewerEdit(viewer: Viewer, record: RecordRow): boolean {
+  return canEditRecord(record, viewer.personId, viewer.persons.get(record.ownerId));
+}
