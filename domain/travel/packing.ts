@@ -1,8 +1,8 @@
 import { compareItemOrder } from '../checklists/checklist';
 import { groupBy } from '../core/lists';
 import { DEFAULT_CATEGORY } from '../money/rows';
-import type { PackingItem } from './rows';
-import { STARTER_CATEGORIES } from './starter/packingItems';
+import type { PackingItem, SetupType } from './rows';
+import { STARTER_CATEGORIES, STARTER_PACKING_ITEMS } from './starter/packingItems';
 
 export interface PackingGroup {
   category: string;
@@ -29,4 +29,12 @@ export function groupPackingItems(items: readonly PackingItem[]): PackingGroup[]
     category,
     items: itemsByCategory.get(category) ?? [],
   }));
+}
+
+/** The `setupTypes` of a new item: one setup under a category such as "Caravan gear", else all. */
+export function listCategorySetupTypes(category: string): SetupType[] {
+  const items = STARTER_PACKING_ITEMS.filter(item => item.category === category);
+  const setupTypes = [...new Set(items.flatMap(item => item.setupTypes))];
+  const hasUniversalItem = items.some(item => item.setupTypes.length === 0);
+  return setupTypes.length === 1 && !hasUniversalItem ? setupTypes : [];
 }

@@ -12,11 +12,7 @@ import {
 export const PRE_DEPARTURE_CHECKS: StarterGroup[] = [
   {
     setupTypes: ['caravan'],
-    texts: [
-      'Coupling locked on and pinned',
-      'Handbrake off and stabilisers up',
-      'Towing mirrors fitted and adjusted',
-    ],
+    texts: ['Coupling locked on and pinned'],
   },
   {
     setupTypes: ['camperTrailer'],
@@ -37,6 +33,10 @@ export const PRE_DEPARTURE_CHECKS: StarterGroup[] = [
       'Trailer brakes tested at walking pace',
       'Load balanced and within weight limits',
     ],
+  },
+  {
+    setupTypes: ['caravan'],
+    texts: ['Van handbrake off and stabilisers up', 'Towing mirrors fitted and adjusted'],
   },
   {
     setupTypes: ['motorhome'],

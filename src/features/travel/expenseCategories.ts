@@ -12,9 +12,9 @@ import type { IconDefinition } from '../../components';
 export const EXPENSE_CATEGORY_ICONS = new Map<string, IconDefinition>([
   ['Fuel', faGasPump],
   ['Food', faUtensils],
-  [STAY_CATEGORY, faBed],
   ['Activities', faTicket],
   ['Repairs', faWrench],
+  [STAY_CATEGORY, faBed],
   [DEFAULT_CATEGORY, faReceipt],
 ]);
 

@@ -25,15 +25,15 @@ export function DepartureSummary({
 }: DepartureSummaryProps): ReactElement {
   const { t } = useTranslation('travel');
   const { checkedCount, itemCount } = calculateCheckProgress(items);
-  const isComplete = itemCount > 0 && checkedCount === itemCount;
-  const progressText = isComplete
-    ? t('checks.complete')
-    : t('checks.progress', { checkedCount, itemCount });
   const lastCheckedAt = findLastCheckedAt(items);
   const hasStaleTicks = items.some(
     ({ done, checkedAt }) =>
       done && checkedAt !== null && getLocalDate(checkedAt, timezone) < today,
   );
+  const isComplete = itemCount > 0 && checkedCount === itemCount && !hasStaleTicks;
+  const progressText = isComplete
+    ? t('checks.complete')
+    : t('checks.progress', { checkedCount, itemCount });
 
   function formatLastChecked(instant: string): string {
     const date = getLocalDate(instant, timezone);
@@ -46,7 +46,7 @@ export function DepartureSummary({
   return (
     <Card>
       <View>
-        <Text variant="heading" color={isComplete && !hasStaleTicks ? 'primary' : 'text'}>
+        <Text variant="heading" color={isComplete ? 'primary' : 'text'}>
           {progressText}
         </Text>
         <Text variant="supporting">

@@ -7,8 +7,6 @@ import { SetupScene } from '../../../assets/illustrations/SetupScene';
 import { FlatTouchable, Icon, Text } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 
-const MIN_TILE_WIDTH = 108;
-
 interface SetupPickerProps {
   label: string;
   role: 'radio' | 'checkbox';
@@ -62,7 +60,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
   tile: {
     flexGrow: 1,
-    minWidth: MIN_TILE_WIDTH,
+    // A third of the row, less the gaps.
+    minWidth: '31.5%',
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: colors.divider,

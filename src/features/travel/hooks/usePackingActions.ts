@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../../../domain/core/ids';
+import { listCategorySetupTypes } from '../../../../domain/travel/packing';
 import { showErrorToast, showToast } from '../../../components';
 import type { Navigation } from '../../../navigation/types';
 import { useMutate } from '../../../sync/hooks';
@@ -30,7 +31,8 @@ export function usePackingActions(tripId: string | null): PackingActions {
 
     return {
       async onAdd(category, texts) {
-        const items = texts.map(text => ({ id: createId(), tripId, category, text }));
+        const setupTypes = listCategorySetupTypes(category);
+        const items = texts.map(text => ({ id: createId(), tripId, category, text, setupTypes }));
         for (const item of items) {
           await mutate('createPackingItem', item);
         }

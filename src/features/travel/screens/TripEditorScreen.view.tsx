@@ -26,13 +26,14 @@ import { SetupPicker } from '../components/SetupPicker';
 const formSchema = z
   .object({ ...tripFields, budgetCents: optionalAmountTextSchema })
   .omit({ stage: true })
-  .refine(
-    ({ startDate, endDate }) => endDate >= startDate,
-    describeRule(
+  .refine(({ startDate, endDate }) => endDate >= startDate, {
+    ...describeRule(
       { code: 'end_before_start', description: 'must not precede startDate' },
       'endDate',
     ),
-  );
+    // By default an invalid budget would skip this rule.
+    when: () => true,
+  });
 export type TripValues = z.output<typeof formSchema>;
 
 interface TripEditorViewProps {
