@@ -1,17 +1,21 @@
 import type { z } from 'zod';
+import { absenceRowSchemas } from './absences/rows';
 import { crewRowSchemas } from './crew/rows';
 import { moneyRowSchemas } from './money/rows';
 import { notificationRowSchemas } from './notifications/rows';
 import { recordRowSchemas } from './records/rows';
+import { regularStayRowSchemas } from './regularStays/rows';
 import { taskRowSchemas } from './tasks/rows';
 import { travelRowSchemas } from './travel/rows';
 
 /** Every synced collection. Its table is the snake_case name, and its route the kebab-case name. */
 export const rowSchemas = {
+  ...absenceRowSchemas,
   ...crewRowSchemas,
   ...moneyRowSchemas,
   ...notificationRowSchemas,
   ...recordRowSchemas,
+  ...regularStayRowSchemas,
   ...taskRowSchemas,
   ...travelRowSchemas,
 };

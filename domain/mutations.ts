@@ -1,15 +1,19 @@
 import type { z } from 'zod';
+import { absenceMutations } from './absences/mutations';
 import { crewMutations } from './crew/mutations';
 import { allRecordMutations } from './records/mutations';
 import { moneyMutations } from './money/mutations';
+import { regularStayMutations } from './regularStays/mutations';
 import { allTaskMutations } from './tasks/mutations';
 import { travelMutations } from './travel/mutations';
 
 /** Every write that works offline. Outboxes on phones store these names. */
 export const mutations = {
+  ...absenceMutations,
   ...crewMutations,
   ...allRecordMutations,
   ...moneyMutations,
+  ...regularStayMutations,
   ...allTaskMutations,
   ...travelMutations,
 };

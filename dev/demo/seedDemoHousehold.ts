@@ -10,6 +10,7 @@ import type { FakedServer } from '../harness/startFakedServer';
 import { TEST_LOGINS } from '../testLogins';
 import { DEMO_TIMEZONE, type DemoHousehold } from './demoHousehold';
 import { seedRecords } from './seedRecords';
+import { seedRegularStays } from './seedRegularStays';
 import { seedTasks } from './seedTasks';
 import { seedTravel } from './seedTravel';
 
@@ -43,5 +44,6 @@ export async function seedDemoHousehold(server: FakedServer): Promise<void> {
 
   await seedRecords(household);
   await seedTasks(household);
+  await seedRegularStays(household);
   await seedTravel(household);
 }

@@ -5,53 +5,77 @@ import type { MutationInput } from '../../domain/mutations';
 import { DEMO_TIMEZONE, type DemoHousehold } from './demoHousehold';
 
 export async function seedTasks({ sam, jo, mia, leoId, today }: DemoHousehold): Promise<void> {
-  const feedDogId = createId();
-  const tasks: MutationInput<'createTask'>[] = [
-    {
-      id: feedDogId,
-      title: 'Feed the dog',
-      kind: 'routine',
-      assigneeIds: [mia.personId],
-      startDate: today,
-      rrule: 'FREQ=DAILY',
-      reminderTime: '07:00',
-    },
-    {
-      id: createId(),
-      title: 'Put the bins out',
-      kind: 'chore',
-      assigneeIds: [jo.personId],
-      startDate: today,
-      rrule: 'FREQ=WEEKLY',
-      reminderTime: '18:30',
-    },
-    {
-      id: createId(),
-      title: 'Pack swimming bag',
-      kind: 'routine',
-      assigneeIds: [leoId],
-      startDate: today,
-      rrule: 'FREQ=WEEKLY',
-      reminderTime: '19:00',
-      important: true,
-    },
-    {
-      id: createId(),
-      title: 'Water the garden',
-      kind: 'chore',
-      assigneeIds: [mia.personId],
-      startDate: addDays(today, 1),
-      rrule: 'FREQ=DAILY;INTERVAL=2',
-    },
-    { id: createId(), title: 'Book car service', kind: 'oneoff', startDate: addDays(today, 1) },
-  ];
-  for (const task of tasks) {
-    await sam.mutate('createTask', task);
+  const firstDate = addDays(today, -3);
+
+  /** Creates a weekly chore that starts today, unless `overrides` say otherwise. */
+  async function createTask(
+    title: string,
+    assigneeIds: string[],
+    overrides: Partial<MutationInput<'createTask'>>,
+  ): Promise<string> {
+    const id = createId();
+    await sam.mutate(
+      'createTask',
+      {
+        id,
+        title,
+        assigneeIds,
+        kind: 'chore',
+        startDate: today,
+        rrule: 'FREQ=WEEKLY',
+        ...overrides,
+      },
+      toInstant(firstDate, '06:00', DEMO_TIMEZONE),
+    );
+    return id;
   }
-  const occurrences = await mia.listRows('taskOccurrences');
-  for (const { id } of occurrences.filter(
-    row => row.taskId === feedDogId && row.dueDate === today,
-  )) {
-    await mia.mutate('completeOccurrence', { id }, toInstant(today, '07:12', DEMO_TIMEZONE));
+
+  const feedDogId = await createTask('Feed the dog', [mia.personId], {
+    kind: 'routine',
+    startDate: firstDate,
+    rrule: 'FREQ=DAILY',
+    reminderTime: '07:00',
+  });
+  await createTask('Put the bins out', [jo.personId, mia.personId], {
+    assignmentMode: 'rotation',
+    reminderTime: '18:30',
+  });
+  await createTask('Pack swimming bag', [leoId], {
+    kind: 'routine',
+    reminderTime: '19:00',
+    important: true,
+  });
+  await createTask('Water the garden', [sam.personId, mia.personId], {
+    startDate: addDays(today, 1),
+    rrule: 'FREQ=DAILY;INTERVAL=2',
+  });
+  await createTask('Book car service', [sam.personId], {
+    kind: 'oneoff',
+    rrule: null,
+    startDate: addDays(today, 1),
+  });
+  await createTask('Mow the lawn', [jo.personId], { startDate: addDays(today, -2) });
+  await createTask('Tidy your room', [mia.personId, leoId], {
+    assignmentMode: 'each',
+    startDate: addDays(today, 4),
+  });
+  await createTask('Practise piano', [mia.personId], {
+    kind: 'routine',
+    pausedFrom: today,
+    pausedUntil: addDays(today, 20),
+  });
+
+  for (const { id, taskId, dueDate } of await mia.listRows('taskOccurrences')) {
+    if (taskId === feedDogId && dueDate <= today) {
+      await mia.mutate('completeOccurrence', { id }, toInstant(dueDate, '07:12', DEMO_TIMEZONE));
+    }
   }
+
+  await jo.mutate('createAbsence', {
+    id: createId(),
+    personId: jo.personId,
+    from: addDays(today, 4),
+    to: addDays(today, 6),
+    defaultCoverPersonId: sam.personId,
+  });
 }

@@ -1,10 +1,14 @@
 import { Frequency, RRule, type Options } from 'rrule';
-import { toUtcDate, toUtcMidnight, toUtcMoment } from '../dates/calendarDates';
+import {
+  addDays,
+  countDaysBetween,
+  toUtcDate,
+  toUtcMidnight,
+  toUtcMoment,
+} from '../dates/calendarDates';
+import { parseRecurrenceRule, type Recurrence } from './recurrenceRule';
 
-export interface RecurrenceRange {
-  /** `null` occurs once, on `startDate`. */
-  rrule: string | null;
-  startDate: string;
+export interface RecurrenceRange extends Recurrence {
   fromDate: string;
   toDate: string;
 }
@@ -82,4 +86,21 @@ export function listNextDates(
     return dates.length < dateCount;
   });
   return dates;
+}
+
+/** Returns the zero-based index of `date`, which must be one of the rule's dates. */
+export function getDateIndex({ rrule, startDate }: Recurrence, date: string): number {
+  const countDatesFrom = (fromDate: string): number =>
+    expandRecurrence({ rrule, startDate, fromDate, toDate: addDays(date, -1) }).length;
+  const pattern = rrule === null ? null : parseRecurrenceRule(rrule);
+  if (pattern?.frequency !== 'daily' && pattern?.frequency !== 'weekly') {
+    return countDatesFrom(startDate);
+  }
+  // Every whole period holds the same number of dates, so only the last one needs expansion.
+  const periodDayCount = pattern.interval * (pattern.frequency === 'weekly' ? 7 : 1);
+  const periodCount = Math.floor(countDaysBetween(startDate, date) / periodDayCount);
+  return (
+    periodCount * Math.max(1, pattern.weekdays.length) +
+    countDatesFrom(addDays(startDate, periodCount * periodDayCount))
+  );
 }

@@ -21,6 +21,12 @@ export interface RecurrencePattern {
   end: RecurrenceEnd;
 }
 
+/** A rule with the date from which it counts. An `rrule` of `null` occurs once. */
+export interface Recurrence {
+  rrule: string | null;
+  startDate: string;
+}
+
 const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 const WEEKDAY = `(${WEEKDAY_CODES.join('|')})`;
 const DAY_IN_EVERY_MONTH = '(-1|[1-9]|1\\d|2[0-8])';
@@ -156,10 +162,44 @@ export function parseRecurrenceRule(rrule: string): RecurrencePattern {
     end: parseEnd(rrule),
   };
   if (byDay !== undefined && frequency === 'weekly') {
-    pattern.weekdays = byDay.split(',').map(code => WEEKDAY_CODES.indexOf(code) + 1);
+    const codes = new Set(byDay.split(','));
+    pattern.weekdays = [...codes].map(code => WEEKDAY_CODES.indexOf(code) + 1).sort();
   }
   if (byDay !== undefined && frequency === 'monthly') {
     pattern.monthlyMode = byDay.startsWith('-') ? 'lastWeekday' : 'nthWeekday';
   }
   return pattern;
+}
+
+/** Moves the start of a weekly rule to its first matching date. Other rules keep `startDate`. */
+export function alignStartDate({ rrule, startDate }: Recurrence): string {
+  return rrule === null
+    ? startDate
+    : buildRecurrenceRule(parseRecurrenceRule(rrule), startDate).startDate;
+}
+
+/** Monthly and yearly rules take their day from the start date, so a new start rewrites them. */
+export function moveRecurrenceStart(rrule: string | null, startDate: string): Recurrence {
+  const pattern = rrule === null ? null : parseRecurrenceRule(rrule);
+  return pattern?.frequency === 'monthly' || pattern?.frequency === 'yearly'
+    ? buildRecurrenceRule(pattern, startDate)
+    : { rrule, startDate };
+}
+
+export function isEndBeforeStart(recurrence: Recurrence): boolean {
+  const untilDate = recurrence.rrule === null ? null : getUntilDate(recurrence.rrule);
+  return untilDate !== null && untilDate < alignStartDate(recurrence);
+}
+
+/** The day that BYMONTHDAY aims at, where -1 is the month's last. */
+export function getRuleMonthDay(rrule: string): number | null {
+  const day = getRulePart(rrule, 'BYMONTHDAY')?.split(',').at(-1);
+  return day === undefined ? null : Number(day);
+}
+
+export function removeRuleEnd(rrule: string): string {
+  return rrule
+    .split(';')
+    .filter(part => !/^(UNTIL|COUNT)=/.test(part))
+    .join(';');
 }

@@ -1,64 +1,42 @@
-import { deriveId } from '../core/ids';
+import { groupBy } from '../core/lists';
 import type { Store } from '../core/store';
-import { addDays } from '../dates/calendarDates';
-import { expandRecurrence } from '../recurrence/expandRecurrence';
-import type { Task, TaskOccurrence } from './rows';
+import { addDays, getEarlierDate } from '../dates/calendarDates';
+import { planOccurrences } from './planOccurrences';
+import type { Task } from './rows';
+import { saveRows } from './saveRows';
+import { findNextDueDate, getHorizonDate } from './schedule';
 
-export const GENERATION_HORIZON_DAYS = 30;
-
-export function buildOccurrence(task: Task, dueDate: string, assigneeId: string): TaskOccurrence {
-  return {
-    id: deriveId('occurrence', task.seriesId, dueDate, assigneeId),
-    householdId: task.householdId,
-    taskId: task.id,
-    seriesId: task.seriesId,
-    dueDate,
-    assigneeId,
-    originalAssigneeId: assigneeId,
-    coverForId: null,
-    status: 'pending',
-    doneBy: null,
-    doneAt: null,
-  };
-}
-
-export async function generateTaskOccurrences(
-  store: Store,
-  task: Task,
-  today: string,
-): Promise<void> {
-  const fromDate = addDays(task.generatedThroughDate, 1);
-  const toDate = addDays(today, GENERATION_HORIZON_DAYS);
-  const dueDates = expandRecurrence({
-    rrule: task.rrule,
-    startDate: task.startDate,
-    fromDate,
-    toDate,
-  });
-  if (dueDates.length === 0) {
-    return;
-  }
-  // A completion from a phone can insert an occurrence before generation reaches its date.
-  const storedOccurrences = await store.listRows('taskOccurrences', {
-    seriesId: task.seriesId,
-    dueDate: { gte: fromDate },
-  });
-  const storedIds = new Set(storedOccurrences.map(occurrence => occurrence.id));
-  const missingOccurrences = dueDates
-    .flatMap(dueDate =>
-      task.assigneeIds.map(assigneeId => buildOccurrence(task, dueDate, assigneeId)),
-    )
-    .filter(occurrence => !storedIds.has(occurrence.id));
-  await store.insertRows('taskOccurrences', missingOccurrences);
-  await store.updateRow('tasks', task.id, { generatedThroughDate: toDate });
+/** The earliest date that one of `versions` has still to generate, or `limitDate` if that is earlier. */
+export function getGenerationStartDate(versions: readonly Task[], limitDate: string): string {
+  return versions.reduce(
+    (date, version) => getEarlierDate(date, version.nextGenerationDate ?? date),
+    limitDate,
+  );
 }
 
 /** Extends every task to the horizon. The server stores the result; the phone only displays it. */
 export async function generateOccurrences(store: Store, today: string): Promise<void> {
-  const lastIncompleteDate = addDays(today, GENERATION_HORIZON_DAYS - 1);
-  for (const task of await store.listRows('tasks', {
-    generatedThroughDate: { lte: lastIncompleteDate },
-  })) {
-    await generateTaskOccurrences(store, task, today);
+  const toDate = getHorizonDate(today);
+  const versions = await store.listRows('tasks', { nextGenerationDate: { lte: toDate } });
+  if (versions.length === 0) {
+    return;
+  }
+  const fromDate = getGenerationStartDate(versions, toDate);
+  const absences = await store.listRows('absences', { to: { gte: fromDate } });
+  // An edit from a phone can insert an occurrence before generation reaches its date.
+  const storedRows = await store.listRows('taskOccurrences', { dueDate: { gte: fromDate } });
+  const storedRowsBySeries = groupBy(storedRows, row => row.seriesId);
+  const plannedRows = versions.flatMap(version =>
+    planOccurrences(
+      [version],
+      { fromDate: getGenerationStartDate([version], toDate), toDate },
+      storedRowsBySeries.get(version.seriesId) ?? [],
+      absences,
+    ),
+  );
+  await saveRows(store, 'taskOccurrences', storedRows, plannedRows);
+  for (const version of versions) {
+    const nextGenerationDate = findNextDueDate(version, addDays(toDate, 1));
+    await store.updateRow('tasks', version.id, { nextGenerationDate });
   }
 }

@@ -1,4 +1,5 @@
 import { occurrenceMutations } from './occurrenceMutations';
+import { pauseMutations } from './pauseMutations';
 import { taskMutations } from './taskMutations';
 
-export const allTaskMutations = { ...taskMutations, ...occurrenceMutations };
+export const allTaskMutations = { ...taskMutations, ...pauseMutations, ...occurrenceMutations };

@@ -1,74 +1,138 @@
-import { z } from 'zod';
-import { createNotFoundError } from '../core/errors';
-import { dateSchema, idSchema } from '../core/fields';
+import type { z } from 'zod';
+import { applyCover, getResponsiblePersonId, isAwayOn } from '../absences/cover';
+import type { Absence } from '../absences/rows';
+import { idSchema } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
-import { requireRow, type Store } from '../core/store';
-import { buildOccurrence } from './generateOccurrences';
+import type { Store } from '../core/store';
+import { assertCurrentPersons } from '../crew/persons';
+import {
+  insertUnscheduledCompletion,
+  loadItemOccurrences,
+  occurrenceReferenceSchema,
+  reconcileDate,
+  type OccurrenceReference,
+} from './occurrenceLookup';
 import type { TaskOccurrence } from './rows';
+import { saveRows } from './saveRows';
 
-/** The optional fields let the server insert an occurrence that so far only the phone derived. */
-const occurrenceInputSchema = z.object({
-  id: idSchema,
-  seriesId: idSchema.optional(),
-  dueDate: dateSchema.optional(),
-  originalAssigneeId: idSchema.optional(),
+const reassignInputSchema = occurrenceReferenceSchema.extend({
+  /** `null` returns the occurrence to its original assignee. */
+  assigneeId: idSchema.nullable(),
 });
-type OccurrenceInput = z.output<typeof occurrenceInputSchema>;
 
-async function getOrInsertOccurrence(
-  store: Store,
-  input: OccurrenceInput,
-): Promise<TaskOccurrence> {
-  const { id, seriesId, dueDate, originalAssigneeId } = input;
-  const storedOccurrence = await store.getRow('taskOccurrences', id);
-  if (storedOccurrence !== null) {
-    return storedOccurrence;
-  }
-  if (!seriesId || !dueDate || !originalAssigneeId) {
-    throw createNotFoundError('taskOccurrences', id);
-  }
-  const task = await requireRow(store, 'tasks', seriesId);
-  const occurrence = buildOccurrence(task, dueDate, originalAssigneeId);
-  if (occurrence.id !== id) {
-    throw createNotFoundError('taskOccurrences', id);
-  }
-  await store.insertRows('taskOccurrences', [occurrence]);
-  return occurrence;
-}
+const PENDING_FIELDS = {
+  status: 'pending',
+  isSkippedByAbsence: false,
+  doneBy: null,
+  doneAt: null,
+} as const;
 
 async function completeOccurrence(
   store: Store,
-  context: MutationContext,
-  input: OccurrenceInput,
+  { personId, editedAt, today }: MutationContext,
+  reference: OccurrenceReference,
 ): Promise<void> {
-  const { id } = await getOrInsertOccurrence(store, input);
-  await store.updateRow('taskOccurrences', id, {
+  const completion = {
     status: 'done',
-    doneBy: context.personId,
-    doneAt: context.editedAt,
-  });
+    isSkippedByAbsence: false,
+    doneBy: personId,
+    doneAt: editedAt,
+  } as const;
+  const occurrences = await loadItemOccurrences(store, reference, today);
+  if (occurrences.length === 0) {
+    await insertUnscheduledCompletion(store, reference, completion, today);
+  }
+  for (const { id } of occurrences) {
+    await store.updateRow('taskOccurrences', id, completion);
+  }
 }
 
+/** Undoes a tick or a skip. */
 async function reopenOccurrence(
   store: Store,
-  _context: MutationContext,
-  input: OccurrenceInput,
+  context: MutationContext,
+  reference: OccurrenceReference,
 ): Promise<void> {
-  const { id } = await getOrInsertOccurrence(store, input);
-  await store.updateRow('taskOccurrences', id, { status: 'pending', doneBy: null, doneAt: null });
+  const occurrences = await loadItemOccurrences(store, reference, context.today);
+  const [firstOccurrence] = occurrences;
+  if (firstOccurrence === undefined) {
+    return;
+  }
+  const absences = await store.listRows('absences', { to: { gte: firstOccurrence.dueDate } });
+  const reopenedRows = occurrences.map(row => {
+    // Without a choice of its own, the absence would skip the occurrence again.
+    const chosenCoverId = row.isSkippedByAbsence ? getResponsiblePersonId(row) : row.chosenCoverId;
+    return applyCover({ ...row, ...PENDING_FIELDS, chosenCoverId }, absences);
+  });
+  await saveRows(store, 'taskOccurrences', occurrences, reopenedRows);
+  // A pause or an edit passes over a completed occurrence, and applies now.
+  await reconcileDate(store, firstOccurrence);
+}
+
+async function skipOccurrence(
+  store: Store,
+  context: MutationContext,
+  reference: OccurrenceReference,
+): Promise<void> {
+  const occurrences = await loadItemOccurrences(store, reference, context.today);
+  for (const { id } of occurrences.filter(row => row.status !== 'done')) {
+    await store.updateRow('taskOccurrences', id, { status: 'skipped', isSkippedByAbsence: false });
+  }
+}
+
+/** Taking over from someone who is away is cover, which ends if they come back early. */
+function assignOccurrence(
+  occurrence: TaskOccurrence,
+  assigneeId: string | null,
+  absences: readonly Absence[],
+): TaskOccurrence {
+  const isCover =
+    assigneeId !== null &&
+    isAwayOn(absences, getResponsiblePersonId(occurrence), occurrence.dueDate);
+  const reassignedToId = assigneeId === occurrence.originalAssigneeId ? null : assigneeId;
+  const assignment = isCover
+    ? { chosenCoverId: assigneeId }
+    : { reassignedToId, chosenCoverId: null };
+  return applyCover({ ...occurrence, ...PENDING_FIELDS, ...assignment }, absences);
+}
+
+async function reassignOccurrence(
+  store: Store,
+  context: MutationContext,
+  { assigneeId, ...reference }: z.output<typeof reassignInputSchema>,
+): Promise<void> {
+  await assertCurrentPersons(store, 'assigneeId', assigneeId === null ? [] : [assigneeId]);
+  const occurrences = await loadItemOccurrences(store, reference, context.today);
+  const absences = await store.listRows('absences');
+  const reassignedRows = occurrences
+    .filter(row => row.status !== 'done')
+    .map(row => assignOccurrence(row, assigneeId, absences));
+  await saveRows(store, 'taskOccurrences', occurrences, reassignedRows);
 }
 
 export const occurrenceMutations = {
   completeOccurrence: defineMutation({
     method: 'POST',
     path: '/task-occurrences/:id/complete',
-    inputSchema: occurrenceInputSchema,
+    inputSchema: occurrenceReferenceSchema,
     execute: completeOccurrence,
   }),
   reopenOccurrence: defineMutation({
     method: 'POST',
     path: '/task-occurrences/:id/reopen',
-    inputSchema: occurrenceInputSchema,
+    inputSchema: occurrenceReferenceSchema,
     execute: reopenOccurrence,
+  }),
+  skipOccurrence: defineMutation({
+    method: 'POST',
+    path: '/task-occurrences/:id/skip',
+    inputSchema: occurrenceReferenceSchema,
+    execute: skipOccurrence,
+  }),
+  reassignOccurrence: defineMutation({
+    method: 'POST',
+    path: '/task-occurrences/:id/reassign',
+    inputSchema: reassignInputSchema,
+    execute: reassignOccurrence,
   }),
 };

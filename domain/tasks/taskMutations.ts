@@ -1,51 +1,40 @@
 import { z } from 'zod';
-import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { RequestError } from '../core/errors';
+import { dateSchema, idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
-import { deleteMatchingRows, type Store } from '../core/store';
-import { assertRangeOrder } from '../core/validation';
+import type { Store } from '../core/store';
 import { assertCurrentPersons } from '../crew/persons';
-import { addDays, getLaterDate } from '../dates/calendarDates';
-import { getUntilDate } from '../recurrence/recurrenceRule';
-import { generateTaskOccurrences } from './generateOccurrences';
-import { requireEditableTask } from './permissions';
+import { alignStartDate } from '../recurrence/recurrenceRule';
+import { requireEditableSeries } from './permissions';
 import { taskFields, type Task } from './rows';
+import { deleteSeries, saveSeries } from './saveSeries';
+import { changeVersions, splitVersions } from './seriesChanges';
 
-export const createTaskInputSchema = z.object({
+const MAX_VERSION_COUNT = 200;
+
+const createTaskInputSchema = z.object({
   id: idSchema,
   ...taskFields,
   /** Defaults to the creator. */
   assigneeIds: taskFields.assigneeIds.optional(),
+  assignmentMode: taskFields.assignmentMode.default('any'),
   rrule: taskFields.rrule.default(null),
   reminderTime: taskFields.reminderTime.default(null),
   important: taskFields.important.default(false),
+  pausedFrom: dateSchema.nullable().default(null),
+  pausedUntil: dateSchema.nullable().default(null),
 });
 
-const updateTaskInputSchema = z.strictObject(taskFields).partial().extend({ id: idSchema });
+const changedFieldsSchema = z.strictObject(taskFields).partial();
 
-type Schedule = Pick<Task, 'kind' | 'rrule' | 'startDate'>;
+const updateTaskInputSchema = changedFieldsSchema.extend({ id: idSchema });
 
-function assertValidSchedule({ kind, rrule, startDate }: Schedule): void {
-  if (rrule === null) {
-    return;
-  }
-  if (kind === 'oneoff') {
-    throw new RequestError(
-      400,
-      'invalid_input',
-      `rrule (${rrule}) must be null when kind is oneoff`,
-    );
-  }
-  assertRangeOrder(
-    { name: 'startDate', value: startDate },
-    { name: 'UNTIL', value: getUntilDate(rrule) ?? startDate },
-  );
-}
-
-/** A repeating task has no occurrences before the day on which it was scheduled. */
-function getGenerationStartDate({ rrule, startDate }: Schedule, today: string): string {
-  return rrule === null ? startDate : getLaterDate(startDate, today);
-}
+const changeFromDateInputSchema = z.object({
+  id: idSchema,
+  nextVersionId: idSchema,
+  effectiveDate: dateSchema,
+  changedFields: changedFieldsSchema,
+});
 
 async function createTask(
   store: Store,
@@ -58,12 +47,15 @@ async function createTask(
     assigneeIds: input.assigneeIds ?? [context.personId],
     seriesId: input.id,
     createdBy: context.personId,
-    generatedThroughDate: addDays(getGenerationStartDate(input, context.today), -1),
+    anchorDate: alignStartDate(input),
+    supersededOn: null,
+    nextVersionId: null,
+    deletedOn: null,
+    rescheduledOn: context.today,
+    nextGenerationDate: null,
   };
-  assertValidSchedule(task);
   await assertCurrentPersons(store, 'assigneeIds', task.assigneeIds);
-  await store.insertRows('tasks', [task]);
-  await generateTaskOccurrences(store, task, context.today);
+  await saveSeries(store, { versions: [] }, [task], context.today);
 }
 
 async function updateTask(
@@ -71,22 +63,32 @@ async function updateTask(
   context: MutationContext,
   { id, ...changes }: z.output<typeof updateTaskInputSchema>,
 ): Promise<void> {
-  const task = { ...(await requireEditableTask(store, context, id)), ...changes };
-  assertValidSchedule(task);
+  const series = await requireEditableSeries(store, context, id);
   await assertCurrentPersons(store, 'assigneeIds', changes.assigneeIds ?? []);
-  const isRescheduled = 'startDate' in changes || 'rrule' in changes || 'assigneeIds' in changes;
-  if (!isRescheduled) {
-    await store.updateRow('tasks', id, changes);
-    return;
+  const nextVersions = changeVersions(series.versions, changes, context.today);
+  await saveSeries(store, series, nextVersions, context.today);
+}
+
+async function changeTaskFromDate(
+  store: Store,
+  context: MutationContext,
+  { id, nextVersionId, effectiveDate, changedFields }: z.output<typeof changeFromDateInputSchema>,
+): Promise<void> {
+  const series = await requireEditableSeries(store, context, id);
+  if (series.versions.some(version => version.id === nextVersionId)) {
+    throw new RequestError(409, 'already_exists', `nextVersionId (${nextVersionId}) is in use`);
   }
-  const generatedThroughDate = addDays(getGenerationStartDate(task, context.today), -1);
-  await store.updateRow('tasks', id, { ...changes, generatedThroughDate });
-  await deleteMatchingRows(store, 'taskOccurrences', {
-    taskId: id,
-    status: 'pending',
-    dueDate: { gte: context.today },
-  });
-  await generateTaskOccurrences(store, { ...task, generatedThroughDate }, context.today);
+  if (series.versions.length >= MAX_VERSION_COUNT) {
+    throw new RequestError(
+      409,
+      'too_many_task_versions',
+      `a task has at most ${MAX_VERSION_COUNT} versions`,
+    );
+  }
+  await assertCurrentPersons(store, 'assigneeIds', changedFields.assigneeIds ?? []);
+  const versions = splitVersions(series.versions, effectiveDate, nextVersionId);
+  const nextVersions = changeVersions(versions, changedFields, effectiveDate);
+  await saveSeries(store, series, nextVersions, context.today);
 }
 
 async function deleteTask(
@@ -94,9 +96,7 @@ async function deleteTask(
   context: MutationContext,
   { id }: RowIdInput,
 ): Promise<void> {
-  await requireEditableTask(store, context, id);
-  await deleteMatchingRows(store, 'taskOccurrences', { taskId: id });
-  await store.deleteRows('tasks', [id]);
+  await deleteSeries(store, await requireEditableSeries(store, context, id), context.today);
 }
 
 export const taskMutations = {
@@ -111,6 +111,12 @@ export const taskMutations = {
     path: '/tasks/:id',
     inputSchema: updateTaskInputSchema,
     execute: updateTask,
+  }),
+  changeTaskFromDate: defineMutation({
+    method: 'POST',
+    path: '/tasks/:id/change-from-date',
+    inputSchema: changeFromDateInputSchema,
+    execute: changeTaskFromDate,
   }),
   deleteTask: defineMutation({
     method: 'DELETE',

@@ -1,3 +1,4 @@
+import { advanceAbsenceStates } from '../../domain/absences/absenceState';
 import { requireRow } from '../../domain/core/store';
 import { addDays } from '../../domain/dates/calendarDates';
 import { getLocalDate, toInstant } from '../../domain/dates/zonedTime';
@@ -24,6 +25,7 @@ const advanceSubscription: JobStep = async ({ store, now }, household) => {
 const advanceTasks: JobStep = async ({ store, now }, household) => {
   const today = getLocalDate(now, household.timezone);
   await generateOccurrences(store, today);
+  await advanceAbsenceStates(store, today);
   return new Date(toInstant(addDays(today, 1), '00:00', household.timezone));
 };
 

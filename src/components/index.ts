@@ -25,6 +25,8 @@ export * from './modals/confirmation';
 export * from './modals/OptionSheet';
 export * from './modals/Sheet';
 export * from './modals/toast';
+export * from './recurrence/describeRecurrence';
+export * from './recurrence/RecurrenceRow';
 export * from './ui/Avatar';
 export * from './ui/Badge';
 export * from './ui/Banner';

@@ -1,8 +1,11 @@
+import recurrence from '../components/recurrence/locales/en.json';
+import away from '../features/away/locales/en.json';
 import crew from '../features/crew/locales/en.json';
 import help from '../features/help/locales/en.json';
 import more from '../features/more/locales/en.json';
 import onboarding from '../features/onboarding/locales/en.json';
 import records from '../features/records/locales/en.json';
+import regularStays from '../features/regularStays/locales/en.json';
 import subscription from '../features/subscription/locales/en.json';
 import tasks from '../features/tasks/locales/en.json';
 import travel from '../features/travel/locales/en.json';
@@ -15,11 +18,14 @@ import common from './locales/en.json';
  */
 export const ENGLISH_RESOURCES = {
   common,
+  away,
   crew,
   help,
   more,
   onboarding,
   records,
+  recurrence,
+  regularStays,
   subscription,
   tasks,
   travel,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { awayScreens } from '../features/away';
 import { crewScreens } from '../features/crew';
 import { MoreScreen } from '../features/more';
 import {
@@ -8,6 +9,7 @@ import {
   StorageFailureScreen,
 } from '../features/onboarding';
 import { recordScreens } from '../features/records';
+import { regularStayScreens } from '../features/regularStays';
 import { subscriptionScreens } from '../features/subscription';
 import { taskScreens, WeekScreen } from '../features/tasks';
 import { travelScreens, travelTabScreens } from '../features/travel';
@@ -31,8 +33,10 @@ export const SCREEN_GROUPS = {
   },
   /** Pushed above the tabs. */
   signedIn: {
+    ...awayScreens,
     ...crewScreens,
     ...recordScreens,
+    ...regularStayScreens,
     ...subscriptionScreens,
     ...taskScreens,
     ...travelScreens,

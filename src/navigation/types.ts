@@ -3,19 +3,23 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AwayRouteParams } from '../features/away';
 import type { CrewRouteParams } from '../features/crew';
 import type { MoreRouteParams } from '../features/more';
 import type { OnboardingRouteParams } from '../features/onboarding';
 import type { RecordRouteParams } from '../features/records';
+import type { RegularStayRouteParams } from '../features/regularStays';
 import type { SubscriptionRouteParams } from '../features/subscription';
 import type { TaskRouteParams } from '../features/tasks';
 import type { TravelRouteParams } from '../features/travel';
 import type { UnsavedEditsRouteParams } from '../features/unsavedEdits';
 
-export type FeatureRouteParams = CrewRouteParams &
+export type FeatureRouteParams = AwayRouteParams &
+  CrewRouteParams &
   MoreRouteParams &
   OnboardingRouteParams &
   RecordRouteParams &
+  RegularStayRouteParams &
   SubscriptionRouteParams &
   TaskRouteParams &
   TravelRouteParams &

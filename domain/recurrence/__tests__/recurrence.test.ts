@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { RRule } from 'rrule';
 import { addDays, toUtcDate, toUtcMidnight } from '../../dates/calendarDates';
-import { expandRecurrence, listNextDates } from '../expandRecurrence';
+import { expandRecurrence, getDateIndex, listNextDates } from '../expandRecurrence';
 import { buildRecurrenceRule, parseRecurrenceRule, recurrenceRuleSchema } from '../recurrenceRule';
 
 const BASE_PATTERN = {
@@ -111,4 +111,13 @@ it.each([
   '',
 ])('refuses the unsupported rule "%s"', rrule => {
   expect(recurrenceRuleSchema.safeParse(rrule).success).toBe(false);
+});
+
+it('gives each date its index in the full expansion', () => {
+  const property = fc.property(patternArbitrary, dateArbitrary, (pattern, startDate) => {
+    const { rrule } = buildRecurrenceRule(pattern, startDate);
+    const dates = listNextDates({ rrule, startDate, fromDate: startDate }, 12);
+    expect(dates.map(date => getDateIndex({ rrule, startDate }, date))).toEqual([...dates.keys()]);
+  });
+  fc.assert(property, { seed: 3 });
 });

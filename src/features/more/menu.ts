@@ -1,9 +1,12 @@
 import { faBasketShopping } from '@fortawesome/free-solid-svg-icons/faBasketShopping';
+import { faBed } from '@fortawesome/free-solid-svg-icons/faBed';
 import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
 import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import { faHeartPulse } from '@fortawesome/free-solid-svg-icons/faHeartPulse';
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
+import { faSuitcaseRolling } from '@fortawesome/free-solid-svg-icons/faSuitcaseRolling';
 import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
 import type { IconDefinition } from '../../components';
 import type { AppMode, Tone } from '../../theme';
@@ -37,6 +40,9 @@ const MENU_GROUPS: MenuGroup[] = [
   {
     name: 'planning',
     rows: [
+      { routeName: 'AllTasks', icon: faListCheck },
+      { routeName: 'Away', icon: faSuitcaseRolling },
+      { routeName: 'RegularStays', icon: faBed },
       { routeName: 'BuyList', icon: faBasketShopping, mode: 'home' },
       { routeName: 'Records', icon: faFolderOpen, mode: 'travel' },
     ],

@@ -1,56 +1,97 @@
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
+import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import type { Table } from '../../../../domain/core/tables';
-import type { TaskOccurrence } from '../../../../domain/tasks/rows';
-import type { WeekItem } from '../../../../domain/tasks/week';
-import { Avatar, ChecklistRow } from '../../../components';
-import { formatInstantTime, formatTime, formatWeekday } from '../../../i18n/format';
+import { areWeekItemsEqual, type WeekItem } from '../../../../domain/tasks/week';
+import { ChecklistRow, type BadgeProps } from '../../../components';
+import {
+  formatInstantTime,
+  formatRelativeDay,
+  formatShortDate,
+  formatTime,
+  formatWeekday,
+  joinDetails,
+} from '../../../i18n/format';
+import { describeFrequency, formatNames } from '../describeTask';
+import { AssigneeAvatars } from './AssigneeAvatars';
 
-interface WeekItemRowProps extends WeekItem {
+export interface WeekItemRowProps {
+  item: WeekItem;
   persons: Table<'persons'>;
+  today: string;
   timezone: string;
-  onCheckedChange: (occurrence: TaskOccurrence, isChecked: boolean) => void;
-  onOpenTask: (taskId: string) => void;
+  onCheckedChange: (item: WeekItem, isChecked: boolean) => void;
+  onOpenItem: (item: WeekItem) => void;
 }
 
-/** Memoised, and given only props that keep their identity, so that a tick renders one row. */
+function arePropsEqual(
+  { item: leftItem, ...leftProps }: WeekItemRowProps,
+  { item: rightItem, ...rightProps }: WeekItemRowProps,
+): boolean {
+  return areWeekItemsEqual(leftItem, rightItem) && shallow(leftProps, rightProps);
+}
+
+/** Memoised on the item's rows, which keep their identity, so that a tick renders one row. */
 export const WeekItemRow = memo(function WeekItemRow({
-  task,
-  occurrence,
+  item,
   persons,
+  today,
   timezone,
   onCheckedChange,
-  onOpenTask,
+  onOpenItem,
 }: WeekItemRowProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const { doneBy, doneAt } = occurrence;
-  const isDone = occurrence.status === 'done';
-  const assignee = persons.get(occurrence.assigneeId);
-  const scheduleText =
-    task.reminderTime === null ? t(`kinds.${task.kind}`) : formatTime(task.reminderTime);
-  const completionText =
-    doneBy &&
-    doneAt &&
-    t('week.doneBy', {
-      name: persons.get(doneBy)?.displayName,
-      time: formatInstantTime(doneAt, timezone),
-    });
+  const { task, occurrence, occurrences } = item;
+  const { status, dueDate, doneBy, doneAt } = occurrence;
+  const assigneeIds = occurrences.map(row => row.assigneeId);
+  const isOverdue = dueDate < today;
+
+  function describeStatus(): string {
+    if (doneBy !== null && doneAt !== null) {
+      return t('week.doneBy', {
+        name: formatNames([doneBy], persons),
+        time: formatInstantTime(doneAt, timezone),
+      });
+    }
+    if (status === 'skipped') {
+      return t(occurrence.isSkippedByAbsence ? 'week.skippedWhileAway' : 'week.skipped');
+    }
+    const coveredNames = formatNames(
+      occurrences.flatMap(row => row.coverForId ?? []),
+      persons,
+    );
+    const dueText = isOverdue
+      ? (formatRelativeDay(dueDate, today) ?? formatShortDate(dueDate, today))
+      : task.reminderTime && formatTime(task.reminderTime);
+    const coverText = coveredNames && t('week.coveringFor', { names: coveredNames });
+    return joinDetails(dueText, coverText) || describeFrequency(task);
+  }
+
+  const badges: BadgeProps[] = [];
+  if (item.isCoverNeeded) {
+    badges.push({ label: t('week.needsCover'), tone: 'danger', icon: faUserClock });
+  }
+  if (task.important && status === 'pending') {
+    badges.push({ label: t('week.important'), tone: 'warning', icon: faFlag });
+  }
+
   return (
     <ChecklistRow
       title={task.title}
-      subtitle={completionText ?? scheduleText}
-      badges={
-        task.important && !isDone
-          ? [{ label: t('week.important'), tone: 'warning', icon: faFlag }]
-          : []
-      }
-      checkboxLabel={`${task.title}, ${formatWeekday(occurrence.dueDate)}`}
-      isChecked={isDone}
-      isStruckThrough={isDone}
-      trailing={assignee && <Avatar person={assignee} />}
-      onCheckedChange={isChecked => onCheckedChange(occurrence, isChecked)}
-      onOpen={() => onOpenTask(task.id)}
+      subtitle={describeStatus()}
+      badges={badges}
+      checkboxLabel={[
+        task.title,
+        isOverdue ? t('week.overdue') : formatWeekday(dueDate),
+        formatNames(assigneeIds, persons),
+      ].join(', ')}
+      isChecked={status === 'done'}
+      isStruckThrough={status !== 'pending'}
+      trailing={<AssigneeAvatars personIds={assigneeIds} persons={persons} />}
+      onCheckedChange={isChecked => onCheckedChange(item, isChecked)}
+      onOpen={() => onOpenItem(item)}
     />
   );
-});
+}, arePropsEqual);

@@ -1,20 +1,23 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
-import { CREW, ignoreSubmission, JO, MIA, TODAY } from '../../../../dev/storybook/fixtures';
-import { TaskEditorView } from './TaskEditorScreen.view';
+import { CREW, ignoreEvent, ignoreSubmission, TODAY } from '../../../../dev/storybook/fixtures';
+import { BINS_TASK, OVERDUE_TASK } from '../../../../dev/storybook/taskFixtures';
+import { buildStoredTaskValues } from '../taskForm';
+import { TaskEditorView, type StoredTaskControls } from './TaskEditorScreen.view';
+
+const STORED_TASK: StoredTaskControls = {
+  pause: { pausedFrom: null, pausedUntil: null },
+  nextChangeDate: null,
+  onOpenNextChange: ignoreEvent,
+  onPause: ignoreSubmission,
+  onResume: ignoreSubmission,
+  onDelete: ignoreSubmission,
+};
 
 export default {
   title: 'Tasks/TaskEditor',
   component: TaskEditorView,
   args: {
-    initialValues: {
-      title: 'Put the bins out',
-      kind: 'chore',
-      assigneeIds: [JO.id, MIA.id],
-      startDate: TODAY,
-      rrule: 'FREQ=WEEKLY',
-      reminderTime: '18:30',
-      important: false,
-    },
+    initialValues: buildStoredTaskValues(BINS_TASK, null),
     today: TODAY,
     crew: CREW,
     onSubmit: ignoreSubmission,
@@ -24,4 +27,16 @@ export default {
 type Story = StoryObj<typeof TaskEditorView>;
 
 export const New: Story = {};
-export const Existing: Story = { args: { onDelete: ignoreSubmission } };
+export const Existing: Story = { args: { storedTask: STORED_TASK } };
+export const OneOff: Story = {
+  args: { storedTask: STORED_TASK, initialValues: buildStoredTaskValues(OVERDUE_TASK, null) },
+};
+export const PausedWithLaterChange: Story = {
+  args: {
+    storedTask: {
+      ...STORED_TASK,
+      pause: { pausedFrom: TODAY, pausedUntil: '2027-01-24' },
+      nextChangeDate: '2027-02-01',
+    },
+  },
+};

@@ -1,47 +1,112 @@
-import type { ReactElement } from 'react';
-import { pickChangedFields } from '../../../../domain/core/changedFields';
+import { useState, type ReactElement } from 'react';
+import { hasFields } from '../../../../domain/core/changedFields';
 import { createId } from '../../../../domain/core/ids';
+import { getLaterDate } from '../../../../domain/dates/calendarDates';
+import type { Task } from '../../../../domain/tasks/rows';
+import { getEffectiveDate, getVersionOn, listVersions } from '../../../../domain/tasks/series';
+import { MissingScreen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
-import { useActor, useCrew, useInitialRow, useMutate, useToday } from '../../../sync/hooks';
-import { TaskEditorView, type TaskValues } from './TaskEditorScreen.view';
+import {
+  useActor,
+  useCrew,
+  useInitialRow,
+  useMutate,
+  useTable,
+  useToday,
+} from '../../../sync/hooks';
+import {
+  buildNewTaskValues,
+  buildStoredTaskValues,
+  pickTaskChanges,
+  type TaskFormValues,
+} from '../taskForm';
+import { TaskEditorView } from './TaskEditorScreen.view';
 
-export function TaskEditorScreen({ navigation, route }: ScreenProps<'TaskEditor'>): ReactElement {
+type EditorProps = Pick<ScreenProps<'TaskEditor'>, 'navigation'>;
+
+function NewTaskEditor({ navigation }: EditorProps): ReactElement {
   const mutate = useMutate();
   const today = useToday();
-  const { personId } = useActor();
-  const task = useInitialRow('tasks', route.params.taskId);
 
-  async function saveTask(values: TaskValues): Promise<void> {
-    if (task) {
-      await mutate('updateTask', { id: task.id, ...pickChangedFields(task, values) });
-    } else {
-      await mutate('createTask', { id: createId(), ...values });
+  async function createTask(values: TaskFormValues): Promise<void> {
+    await mutate('createTask', { id: createId(), ...values });
+    navigation.goBack();
+  }
+
+  return (
+    <TaskEditorView
+      initialValues={buildNewTaskValues(useActor().personId, today)}
+      today={today}
+      crew={useCrew()}
+      onSubmit={createTask}
+    />
+  );
+}
+
+function StoredTaskEditor({ navigation, task }: EditorProps & { task: Task }): ReactElement {
+  const mutate = useMutate();
+  const today = useToday();
+  const tasks = useTable('tasks');
+  const [versions] = useState(() => listVersions(tasks, task.seriesId));
+  // A version that is still to come is edited from its own date, and a past one as today's version.
+  const shownDate = getLaterDate(getEffectiveDate(versions, task) ?? today, today);
+  const version = getVersionOn(versions, shownDate);
+  const initialValues = buildStoredTaskValues(version, shownDate > today ? shownDate : null);
+  const { id } = version;
+
+  async function saveChanges({ effectiveDate, ...values }: TaskFormValues): Promise<void> {
+    // Bringing a saved change forward also changes the version that it now replaces.
+    const isBroughtForward = (effectiveDate ?? today) < shownDate;
+    const replacedValues = buildStoredTaskValues(
+      getVersionOn(versions, effectiveDate ?? today),
+      null,
+    );
+    const changedFields = {
+      ...(isBroughtForward ? pickTaskChanges(replacedValues, values) : {}),
+      ...pickTaskChanges(initialValues, values),
+    };
+    if (hasFields(changedFields)) {
+      await (effectiveDate === null
+        ? mutate('updateTask', { id, ...changedFields })
+        : mutate('changeTaskFromDate', {
+            id,
+            nextVersionId: createId(),
+            effectiveDate,
+            changedFields,
+          }));
     }
     navigation.goBack();
   }
 
-  async function deleteTask(id: string): Promise<void> {
+  async function deleteTask(): Promise<void> {
     await mutate('deleteTask', { id });
     navigation.goBack();
   }
 
   return (
     <TaskEditorView
-      initialValues={
-        task ?? {
-          title: '',
-          kind: 'chore',
-          assigneeIds: [personId],
-          startDate: today,
-          rrule: 'FREQ=WEEKLY',
-          reminderTime: null,
-          important: false,
-        }
-      }
+      initialValues={initialValues}
       today={today}
       crew={useCrew()}
-      onSubmit={saveTask}
-      onDelete={task && (() => deleteTask(task.id))}
+      storedTask={{
+        pause: tasks.get(id) ?? version,
+        nextChangeDate: version.supersededOn,
+        onOpenNextChange: date =>
+          navigation.replace('TaskEditor', { taskId: getVersionOn(versions, date).id }),
+        onPause: pause => mutate('pauseTask', { id, ...pause }),
+        onResume: () => mutate('resumeTask', { id, resumeDate: today }),
+        onDelete: deleteTask,
+      }}
+      onSubmit={saveChanges}
     />
   );
+}
+
+export function TaskEditorScreen({ navigation, route }: ScreenProps<'TaskEditor'>): ReactElement {
+  const { taskId } = route.params;
+  const task = useInitialRow('tasks', taskId);
+  if (taskId === undefined) {
+    return <NewTaskEditor navigation={navigation} />;
+  }
+  return task ? <StoredTaskEditor navigation={navigation} task={task} /> : <MissingScreen />;
 }

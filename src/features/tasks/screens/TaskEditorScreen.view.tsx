@@ -1,130 +1,110 @@
-import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
-import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
-import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
+import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import type { Person } from '../../../../domain/crew/rows';
-import { TASK_KINDS, taskFields } from '../../../../domain/tasks/rows';
+import { getLaterDate } from '../../../../domain/dates/calendarDates';
+import { TASK_KINDS, type Task } from '../../../../domain/tasks/rows';
+import { hasUnfinishedPause } from '../../../../domain/tasks/schedule';
 import {
-  DateRow,
+  Banner,
   FormScreen,
   FormTextField,
-  PersonPicker,
-  RowGroup,
-  Section,
   SegmentedControl,
-  SelectRow,
-  SwitchRow,
-  TimeRow,
   useFormSubmission,
   useValidatedForm,
 } from '../../../components';
+import { formatLongDate } from '../../../i18n/format';
+import { AssigneeFields } from '../components/AssigneeFields';
+import { ScheduleFields } from '../components/ScheduleFields';
+import { SeriesActions, type PauseControls } from '../components/SeriesActions';
+import { taskFormSchema, type TaskFormValues } from '../taskForm';
 
-const formSchema = z
-  .object(taskFields)
-  .transform(values => ({ ...values, rrule: values.kind === 'oneoff' ? null : values.rrule }));
-export type TaskValues = z.output<typeof formSchema>;
+export interface StoredTaskControls extends PauseControls {
+  /** The date on which a change that is already saved takes effect. */
+  nextChangeDate: string | null;
+  onOpenNextChange: (date: string) => void;
+  onDelete: () => Promise<void>;
+}
 
 interface TaskEditorViewProps {
-  initialValues: TaskValues;
+  initialValues: TaskFormValues;
   today: string;
   crew: Person[];
-  onSubmit: (values: TaskValues) => Promise<void>;
   /** Absent for a new task. */
-  onDelete?: () => Promise<void>;
+  storedTask?: StoredTaskControls;
+  onSubmit: (values: TaskFormValues) => Promise<void>;
 }
 
 export function TaskEditorView({
   initialValues,
   today,
   crew,
+  storedTask,
   onSubmit,
-  onDelete,
 }: TaskEditorViewProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const form = useValidatedForm(formSchema, initialValues);
+  const form = useValidatedForm(taskFormSchema, initialValues);
   const submission = useFormSubmission(form, { onSubmit });
-  const { control } = form;
-  const kind = useController({ control, name: 'kind' }).field;
-  const assignees = useController({ control, name: 'assigneeIds' });
-  const startDate = useController({ control, name: 'startDate' });
-  const rrule = useController({ control, name: 'rrule' }).field;
-  const reminderTime = useController({ control, name: 'reminderTime' }).field;
-  const important = useController({ control, name: 'important' }).field;
-  const repeatOptions = [
-    { value: 'FREQ=DAILY', label: t('frequencies.daily') },
-    { value: 'FREQ=WEEKLY', label: t('frequencies.weekly') },
-  ];
+  const kind = useController({ control: form.control, name: 'kind' }).field;
+  const nextChangeDate = storedTask?.nextChangeDate;
+  const wasRepeating = initialValues.rrule !== null;
+
+  function selectKind(nextKind: Task['kind']): void {
+    // The start of a running series would make a one-off overdue at once.
+    const dueDate = getLaterDate(initialValues.startDate, form.getValues('effectiveDate') ?? today);
+    const startDate = form.getValues('startDate');
+    if (wasRepeating && nextKind === 'oneoff' && startDate === initialValues.startDate) {
+      form.setValue('startDate', dueDate);
+    } else if (
+      wasRepeating &&
+      kind.value === 'oneoff' &&
+      nextKind !== 'oneoff' &&
+      startDate === dueDate
+    ) {
+      form.setValue('startDate', initialValues.startDate);
+    }
+    kind.onChange(nextKind);
+  }
 
   return (
     <FormScreen
-      title={t(onDelete ? 'editor.editTitle' : 'editor.newTitle')}
+      title={t(storedTask ? 'editor.editTitle' : 'editor.newTitle')}
       submission={submission}
       submitLabel={t('editor.save')}
       deleteAction={
-        onDelete && {
+        storedTask && {
           label: t('editor.delete'),
           confirmation: { title: t('editor.deleteTitle'), message: t('editor.deleteMessage') },
-          onDelete,
+          onDelete: storedTask.onDelete,
         }
       }
     >
+      {nextChangeDate ? (
+        <Banner
+          tone="primary"
+          icon={faCalendarPlus}
+          message={t('editor.nextChange', { date: formatLongDate(nextChangeDate, today) })}
+          onPress={() => storedTask.onOpenNextChange(nextChangeDate)}
+        />
+      ) : null}
       <FormTextField
-        control={control}
+        control={form.control}
         name="title"
         label={t('editor.title')}
-        autoFocus={!onDelete}
+        autoFocus={!storedTask}
       />
+      {storedTask && (wasRepeating || hasUnfinishedPause(storedTask.pause, today)) && (
+        <SeriesActions form={form} today={today} {...storedTask} />
+      )}
       <SegmentedControl
         label={t('editor.kind')}
         options={TASK_KINDS.map(value => ({ value, label: t(`kinds.${value}`) }))}
         value={kind.value}
-        onChange={kind.onChange}
+        onChange={selectKind}
       />
-      <PersonPicker
-        label={t('editor.assignees')}
-        persons={crew}
-        selectedIds={assignees.field.value}
-        error={assignees.fieldState.error?.message}
-        onChange={assignees.field.onChange}
-      />
-      <Section title={t('editor.schedule')}>
-        <RowGroup>
-          <DateRow
-            label={t('editor.startDate')}
-            today={today}
-            value={startDate.field.value}
-            error={startDate.fieldState.error?.message}
-            onChange={startDate.field.onChange}
-          />
-          {kind.value !== 'oneoff' && (
-            <SelectRow
-              icon={faRepeat}
-              label={t('editor.repeat')}
-              options={repeatOptions}
-              value={rrule.value}
-              onChange={rrule.onChange}
-            />
-          )}
-          <TimeRow
-            icon={faBell}
-            label={t('editor.reminder')}
-            placeholder={t('editor.noReminder')}
-            value={reminderTime.value}
-            onChange={reminderTime.onChange}
-            onClear={() => reminderTime.onChange(null)}
-          />
-          <SwitchRow
-            icon={faFlag}
-            label={t('editor.important')}
-            description={t('editor.importantDescription')}
-            value={important.value}
-            onChange={important.onChange}
-          />
-        </RowGroup>
-      </Section>
+      <AssigneeFields form={form} crew={crew} today={today} />
+      <ScheduleFields form={form} today={today} />
     </FormScreen>
   );
 }

@@ -1,68 +1,30 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import {
   CREW,
-  HOUSEHOLD_ID,
   ignoreEvent,
+  JO,
   LEO,
-  LONG_TITLE,
-  MIA,
   PERSONS,
   SAM,
   TIMEZONE,
   TODAY,
 } from '../../../../dev/storybook/fixtures';
-import { buildOccurrence } from '../../../../domain/tasks/generateOccurrences';
-import type { Task } from '../../../../domain/tasks/rows';
-import type { WeekItem } from '../../../../domain/tasks/week';
+import {
+  buildAbsence,
+  buildTaskTables,
+  LONG_TEXT_TABLES,
+  OVERDUE_TASK,
+  TASKS,
+} from '../../../../dev/storybook/taskFixtures';
+import type { Tables } from '../../../../domain/core/tables';
+import { buildWeek } from '../../../../domain/tasks/week';
 import { WeekView } from './WeekScreen.view';
-
-function buildItem(title: string, assigneeId: string, overrides: Partial<Task> = {}): WeekItem {
-  const task: Task = {
-    id: title,
-    householdId: HOUSEHOLD_ID,
-    title,
-    kind: 'chore',
-    assigneeIds: [assigneeId],
-    startDate: TODAY,
-    rrule: null,
-    reminderTime: null,
-    important: false,
-    seriesId: title,
-    createdBy: SAM.id,
-    generatedThroughDate: TODAY,
-    ...overrides,
-  };
-  return { task, occurrence: buildOccurrence(task, TODAY, assigneeId) };
-}
-
-const DONE_ITEM = buildItem('Feed the dog', MIA.id);
-Object.assign(DONE_ITEM.occurrence, {
-  status: 'done',
-  doneBy: MIA.id,
-  doneAt: '2027-01-10T20:12:00.000Z',
-});
 
 export default {
   title: 'Tasks/Week',
   component: WeekView,
   args: {
-    days: [
-      {
-        date: TODAY,
-        items: [
-          DONE_ITEM,
-          buildItem('Put the bins out', SAM.id, { reminderTime: '18:30' }),
-          buildItem('Pack swimming bag', LEO.id, { reminderTime: '19:00', important: true }),
-        ],
-      },
-      {
-        date: '2027-01-12',
-        items: [
-          buildItem('Water the garden', MIA.id),
-          buildItem('Book car service', SAM.id, { kind: 'oneoff' }),
-        ],
-      },
-    ],
+    week: buildWeek(buildTaskTables(TASKS), TODAY, null),
     today: TODAY,
     timezone: TIMEZONE,
     crew: CREW,
@@ -70,19 +32,33 @@ export default {
     selectedPersonId: null,
     onSelectPerson: ignoreEvent,
     onCheckedChange: ignoreEvent,
-    onOpenTask: ignoreEvent,
+    onOpenItem: ignoreEvent,
     onAddTask: ignoreEvent,
+    onOpenAway: ignoreEvent,
+    onOpenAllTasks: ignoreEvent,
   },
   parameters: { tab: 'Week' },
 } satisfies Meta<typeof WeekView>;
 
 type Story = StoryObj<typeof WeekView>;
 
+function buildStory(tables: Tables): Story {
+  return { args: { week: buildWeek(tables, TODAY, null) } };
+}
+
 export const Filled: Story = {};
-export const Empty: Story = { args: { days: [] } };
+export const Overdue = buildStory(buildTaskTables([OVERDUE_TASK, ...TASKS]));
+export const Covered = buildStory(
+  buildTaskTables(TASKS, [buildAbsence(JO, TODAY, '2027-01-14', { defaultCoverPersonId: SAM.id })]),
+);
+export const NeedsCover = buildStory(
+  buildTaskTables(TASKS, [
+    buildAbsence(JO, TODAY, '2027-01-14'),
+    buildAbsence(LEO, TODAY, '2027-01-14', { isSkippedByDefault: true }),
+  ]),
+);
+export const Empty = buildStory(buildTaskTables([]));
 export const Refreshing: Story = { parameters: { isRefreshing: true, unreadCount: 3 } };
-export const LongText: Story = {
-  args: { days: [{ date: TODAY, items: [buildItem(LONG_TITLE, SAM.id)] }] },
-};
+export const LongText = buildStory(LONG_TEXT_TABLES);
 export const Offline: Story = { parameters: { isOffline: true } };
 export const ReadOnly: Story = { parameters: { isReadOnly: true } };

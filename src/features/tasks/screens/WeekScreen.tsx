@@ -1,46 +1,60 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import type { TaskOccurrence } from '../../../../domain/tasks/rows';
-import { listWeekDays } from '../../../../domain/tasks/week';
-import { showErrorToast } from '../../../components';
+import { useMemo, useState, type ReactElement } from 'react';
+import { canEditSeries } from '../../../../domain/tasks/permissions';
+import { listVersions } from '../../../../domain/tasks/series';
+import { buildWeek, type WeekItem } from '../../../../domain/tasks/week';
 import type { ScreenProps } from '../../../navigation/types';
-import { useActor, useCrew, useMutate, useTable, useToday } from '../../../sync/hooks';
+import { useActor, useCrew, useTable, useToday } from '../../../sync/hooks';
+import { OccurrenceSheet } from '../components/OccurrenceSheet';
+import { useWeekActions } from '../hooks/useWeekActions';
 import { WeekView } from './WeekScreen.view';
 
 export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactElement {
-  const mutate = useMutate();
+  const actor = useActor();
+  const crew = useCrew();
   const today = useToday();
   const tasks = useTable('tasks');
   const taskOccurrences = useTable('taskOccurrences');
-  const [selectedPersonId, setSelectedPersonId] = useState<string | null>(null);
-  const days = useMemo(
-    () => listWeekDays({ tasks, taskOccurrences }, today, selectedPersonId),
-    [tasks, taskOccurrences, today, selectedPersonId],
-  );
-
-  const setChecked = useCallback(
-    (occurrence: TaskOccurrence, isChecked: boolean) =>
-      void mutate(isChecked ? 'completeOccurrence' : 'reopenOccurrence', occurrence).catch(
-        showErrorToast,
-      ),
-    [mutate],
-  );
-  const openTask = useCallback(
-    (taskId?: string) => navigation.navigate('TaskEditor', { taskId }),
-    [navigation],
+  const absences = useTable('absences');
+  const actions = useWeekActions();
+  const [chosenPersonId, setChosenPersonId] = useState<string | null>(null);
+  const [openItem, setOpenItem] = useState<WeekItem | null>(null);
+  // The chosen person can leave the household while the filter is on.
+  const selectedPersonId = crew.find(person => person.id === chosenPersonId)?.id ?? null;
+  const week = useMemo(
+    () => buildWeek({ tasks, taskOccurrences, absences }, today, selectedPersonId),
+    [tasks, taskOccurrences, absences, today, selectedPersonId],
   );
 
   return (
-    <WeekView
-      days={days}
-      today={today}
-      timezone={useActor().timezone}
-      crew={useCrew()}
-      persons={useTable('persons')}
-      selectedPersonId={selectedPersonId}
-      onSelectPerson={setSelectedPersonId}
-      onCheckedChange={setChecked}
-      onOpenTask={openTask}
-      onAddTask={openTask}
-    />
+    <>
+      <WeekView
+        week={week}
+        today={today}
+        timezone={actor.timezone}
+        crew={crew}
+        persons={useTable('persons')}
+        selectedPersonId={selectedPersonId}
+        onSelectPerson={setChosenPersonId}
+        onCheckedChange={actions.setItemChecked}
+        onOpenItem={setOpenItem}
+        onAddTask={() => navigation.navigate('TaskEditor', {})}
+        onOpenAway={() => navigation.navigate('Away')}
+        onOpenAllTasks={() => navigation.navigate('AllTasks')}
+      />
+      <OccurrenceSheet
+        item={openItem}
+        today={today}
+        crew={crew}
+        canEditTask={
+          openItem !== null &&
+          canEditSeries(listVersions(tasks, openItem.task.seriesId), actor, crew)
+        }
+        onSkip={actions.skipItem}
+        onRestore={actions.reopenItem}
+        onReassign={actions.reassignItem}
+        onEditTask={taskId => navigation.navigate('TaskEditor', { taskId })}
+        onClose={() => setOpenItem(null)}
+      />
+    </>
   );
 }

@@ -1,12 +1,21 @@
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faSuitcaseRolling } from '@fortawesome/free-solid-svg-icons/faSuitcaseRolling';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Table } from '../../../../domain/core/tables';
+import { groupBy } from '../../../../domain/core/lists';
 import type { Person } from '../../../../domain/crew/rows';
-import type { TaskOccurrence } from '../../../../domain/tasks/rows';
-import { getWeekEndDate, type WeekDay, type WeekItem } from '../../../../domain/tasks/week';
 import {
+  getItemKey,
+  getWeekEndDate,
+  type Week,
+  type WeekDay,
+  type WeekItem,
+} from '../../../../domain/tasks/week';
+import {
+  Banner,
+  Button,
   CardList,
   EmptyState,
   PageTitle,
@@ -20,53 +29,87 @@ import {
   formatShortDate,
   formatWeekday,
 } from '../../../i18n/format';
-import { WeekItemRow } from '../components/WeekItemRow';
+import { WeekItemRow, type WeekItemRowProps } from '../components/WeekItemRow';
+import { formatNames } from '../describeTask';
 
-interface WeekViewProps {
-  days: WeekDay[];
-  today: string;
-  timezone: string;
+interface WeekViewProps extends Omit<WeekItemRowProps, 'item'> {
+  week: Week;
   crew: Person[];
-  persons: Table<'persons'>;
   selectedPersonId: string | null;
   onSelectPerson: (personId: string | null) => void;
-  onCheckedChange: (occurrence: TaskOccurrence, isChecked: boolean) => void;
-  onOpenTask: (taskId: string) => void;
   onAddTask: () => void;
+  onOpenAway: () => void;
+  onOpenAllTasks: () => void;
+}
+
+/** A row of a day's card, whatever it shows. */
+interface WeekRow {
+  key: string;
+  renderRow: () => ReactElement;
 }
 
 export function WeekView({
-  days,
-  today,
+  week,
   crew,
   selectedPersonId,
   onSelectPerson,
   onAddTask,
+  onOpenAway,
+  onOpenAllTasks,
   ...rowProps
 }: WeekViewProps): ReactElement {
   const { t } = useTranslation('tasks');
+  const { today, persons } = rowProps;
   const addAction = { label: t('week.addTask'), icon: faPlus, onPress: onAddTask };
-  const isEmpty = days.every(day => day.items.length === 0);
 
-  function buildSection({ date, items }: WeekDay): CardSection<WeekItem> {
-    const doneCount = items.filter(item => item.occurrence.status === 'done').length;
+  function buildTaskRow(item: WeekItem): WeekRow {
     return {
-      key: date,
-      title: formatRelativeDay(date, today) ?? formatWeekday(date),
-      detail:
-        date === today
-          ? t('week.progress', { doneCount, itemCount: items.length })
-          : formatShortDate(date, today),
-      items,
+      key: getItemKey(item.occurrence),
+      renderRow: () => <WeekItemRow item={item} {...rowProps} />,
     };
   }
+
+  function describeDay({ date, items }: WeekDay): string {
+    const dueItems =
+      date === today ? items.filter(item => item.occurrence.status !== 'skipped') : [];
+    const doneCount = dueItems.filter(item => item.occurrence.status === 'done').length;
+    return dueItems.length > 0
+      ? t('week.progress', { doneCount, itemCount: dueItems.length })
+      : formatShortDate(date, today);
+  }
+
+  function describeAbsences(): string {
+    const absencesByDates = groupBy(week.absences, ({ from, to }) =>
+      formatDateRange(from, to, today),
+    );
+    const lines = [...absencesByDates].map(([dates, absences]) => {
+      const personIds = [...new Set(absences.map(absence => absence.personId))];
+      return t('week.away', {
+        count: personIds.length,
+        names: formatNames(personIds, persons),
+        dates,
+      });
+    });
+    return lines.join('\n');
+  }
+
+  const sections: CardSection<WeekRow>[] = [
+    { key: 'overdue', title: t('week.overdue'), items: week.overdueItems.map(buildTaskRow) },
+    ...week.days.map(day => ({
+      key: day.date,
+      title: formatRelativeDay(day.date, today) ?? formatWeekday(day.date),
+      detail: describeDay(day),
+      items: day.items.map(buildTaskRow),
+    })),
+  ];
+  const isEmpty = sections.every(section => section.items.length === 0);
 
   return (
     <Screen title={t('week.title')} floatingAction={isEmpty ? undefined : addAction}>
       <CardList
-        sections={days.map(buildSection)}
-        getItemKey={item => item.occurrence.id}
-        renderItem={item => <WeekItemRow {...item} {...rowProps} />}
+        sections={sections}
+        getItemKey={row => row.key}
+        renderItem={row => row.renderRow()}
         header={
           <>
             <PageTitle
@@ -80,9 +123,25 @@ export function WeekView({
                 onSelect={onSelectPerson}
               />
             )}
+            {week.absences.length > 0 && (
+              <Banner
+                tone="primary"
+                icon={faSuitcaseRolling}
+                message={describeAbsences()}
+                onPress={onOpenAway}
+              />
+            )}
           </>
         }
         emptyState={<EmptyState icon={faMugHot} message={t('week.empty')} action={addAction} />}
+        footer={
+          <Button
+            variant="plain"
+            icon={faListCheck}
+            label={t('week.seeAllTasks')}
+            onPress={onOpenAllTasks}
+          />
+        }
       />
     </Screen>
   );

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
+import { defineMutation, type MutationContext } from '../core/mutation';
+import { deleteMatchingRows, requireRow, type Store } from '../core/store';
+import { stayItemMutations } from './itemMutations';
+import { regularStayFields } from './rows';
+
+const createStayInputSchema = z.object({
+  id: idSchema,
+  name: regularStayFields.name,
+  frequency: regularStayFields.frequency.default(''),
+});
+
+const updateStayInputSchema = z.strictObject(regularStayFields).partial().extend({ id: idSchema });
+
+async function createRegularStay(
+  store: Store,
+  { householdId }: MutationContext,
+  input: z.output<typeof createStayInputSchema>,
+): Promise<void> {
+  await store.insertRows('regularStays', [{ ...input, householdId, resetAt: null }]);
+}
+
+async function updateRegularStay(
+  store: Store,
+  _context: MutationContext,
+  { id, ...changes }: z.output<typeof updateStayInputSchema>,
+): Promise<void> {
+  await store.updateRow('regularStays', id, changes);
+}
+
+async function deleteRegularStay(
+  store: Store,
+  _context: MutationContext,
+  { id }: RowIdInput,
+): Promise<void> {
+  await deleteMatchingRows(store, 'regularStayItems', { stayId: id });
+  await store.deleteRows('regularStays', [id]);
+}
+
+async function startNextVisit(
+  store: Store,
+  { editedAt }: MutationContext,
+  { id }: RowIdInput,
+): Promise<void> {
+  const { resetAt } = await requireRow(store, 'regularStays', id);
+  // A reset that syncs late must not bring back the ticks that a newer one cleared.
+  if (resetAt === null || editedAt > resetAt) {
+    await store.updateRow('regularStays', id, { resetAt: editedAt });
+  }
+}
+
+export const regularStayMutations = {
+  createRegularStay: defineMutation({
+    method: 'POST',
+    path: '/regular-stays',
+    inputSchema: createStayInputSchema,
+    execute: createRegularStay,
+  }),
+  updateRegularStay: defineMutation({
+    method: 'PATCH',
+    path: '/regular-stays/:id',
+    inputSchema: updateStayInputSchema,
+    execute: updateRegularStay,
+  }),
+  deleteRegularStay: defineMutation({
+    method: 'DELETE',
+    path: '/regular-stays/:id',
+    inputSchema: rowIdInputSchema,
+    execute: deleteRegularStay,
+  }),
+  startNextVisit: defineMutation({
+    method: 'POST',
+    path: '/regular-stays/:id/start-next-visit',
+    inputSchema: rowIdInputSchema,
+    execute: startNextVisit,
+  }),
+  ...stayItemMutations,
+};

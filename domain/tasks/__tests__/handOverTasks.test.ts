@@ -1,0 +1,63 @@
+import { JO, MIA, SAM } from '../../../dev/storybook/fixtures';
+import { createId } from '../../core/ids';
+import { handOverTasks } from '../handOverTasks';
+import { MemoryHousehold } from './MemoryHousehold';
+
+let household;
+
+beforeEach(() => {
+  household = new MemoryHousehold();
+});
+
+function handOverToMia() {
+  return handOverTasks(household.store, household, { personId: JO.id, successorId: MIA.id });
+}
+
+function createAbsence(person, coverPerson) {
+  const period = { personId: person.id, from: '2027-01-11', to: '2027-06-30' };
+  return household.mutate('createAbsence', {
+    id: createId(),
+    ...period,
+    defaultCoverPersonId: coverPerson.id,
+  });
+}
+
+it('passes on overdue and future occurrences, and leaves completions', async () => {
+  await household.createTask({ assigneeIds: [JO.id] });
+  await household.mutate('completeOccurrence', household.getOccurrence('2027-01-11'), {
+    person: JO,
+  });
+  await household.advanceTo('2027-01-13');
+  await handOverToMia();
+  expect(household.listAssignments('2027-01-11', '2027-01-13')).toEqual([
+    '01-11 Jo',
+    '01-12 Mia',
+    '01-13 Mia',
+  ]);
+});
+
+it('lists a successor who already shares the task once', async () => {
+  await household.createTask({ assigneeIds: [JO.id, MIA.id], assignmentMode: 'each' });
+  await handOverToMia();
+  expect(household.listAssignments('2027-01-11')).toEqual(['01-11 Mia']);
+});
+
+it.each(['2027-01-11', '2027-03-01'])('passes on the cover duty of %s', async date => {
+  await household.createTask();
+  await createAbsence(SAM, JO);
+  await handOverToMia();
+  await household.advanceTo(date);
+  expect(household.getOccurrence(date)).toMatchObject({ assigneeId: MIA.id, coverForId: SAM.id });
+});
+
+it('does not make the successor their own cover', async () => {
+  await createAbsence(MIA, JO);
+  await handOverToMia();
+  expect(household.listRows('absences')).toMatchObject([{ defaultCoverPersonId: null }]);
+});
+
+it("deletes the person's unfinished absence", async () => {
+  await createAbsence(JO, SAM);
+  await handOverToMia();
+  expect(household.listRows('absences')).toEqual([]);
+});

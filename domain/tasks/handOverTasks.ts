@@ -1,0 +1,85 @@
+import { applyCover, getResponsiblePersonId } from '../absences/cover';
+import type { Absence } from '../absences/rows';
+import type { MutationContext } from '../core/mutation';
+import { deleteMatchingRows, type Store } from '../core/store';
+import type { Task } from './rows';
+import { saveRows } from './saveRows';
+import { saveSeries } from './saveSeries';
+import { loadVersions } from './series';
+
+interface Handover {
+  personId: string;
+  successorId: string;
+}
+
+function replaceCoverPerson(absence: Absence, { personId, successorId }: Handover): Absence {
+  // Nobody covers their own absence, so those occurrences need cover again.
+  const coverPersonId = successorId === absence.personId ? null : successorId;
+  return {
+    ...absence,
+    defaultCoverPersonId:
+      absence.defaultCoverPersonId === personId ? coverPersonId : absence.defaultCoverPersonId,
+    coverOverrides: absence.coverOverrides.flatMap(override => {
+      if (override.coverPersonId !== personId) {
+        return [override];
+      }
+      return coverPersonId === null ? [] : [{ ...override, coverPersonId }];
+    }),
+  };
+}
+
+function replaceAssignee(version: Task, { personId, successorId }: Handover): Task {
+  const assigneeIds = version.assigneeIds.map(id => (id === personId ? successorId : id));
+  return { ...version, assigneeIds: [...new Set(assigneeIds)] };
+}
+
+async function handOverAbsences(store: Store, handover: Handover, today: string): Promise<void> {
+  await deleteMatchingRows(store, 'absences', { personId: handover.personId, to: { gte: today } });
+  const absences = await store.listRows('absences');
+  const nextAbsences = absences.map(absence => replaceCoverPerson(absence, handover));
+  await saveRows(store, 'absences', absences, nextAbsences);
+}
+
+async function handOverSeries(store: Store, handover: Handover, today: string): Promise<void> {
+  const tasks = await store.listRows('tasks', { deletedOn: null });
+  const assignedTasks = tasks.filter(task => task.assigneeIds.includes(handover.personId));
+  for (const seriesId of new Set(assignedTasks.map(task => task.seriesId))) {
+    const versions = await loadVersions(store, seriesId);
+    const nextVersions = versions.map(version => replaceAssignee(version, handover));
+    await saveSeries(store, { versions }, nextVersions, today);
+  }
+}
+
+/** Moves what no schedule does: overdue occurrences, reassigned ones and cover duties. */
+async function handOverOccurrences(
+  store: Store,
+  { personId, successorId }: Handover,
+): Promise<void> {
+  const absences = await store.listRows('absences');
+  const openRows = await store.listRows('taskOccurrences', {
+    status: { in: ['pending', 'skipped'] },
+  });
+  const nextRows = openRows
+    .filter(row => row.assigneeId === personId || getResponsiblePersonId(row) === personId)
+    .map(row => ({
+      ...row,
+      reassignedToId: getResponsiblePersonId(row) === personId ? successorId : row.reassignedToId,
+      chosenCoverId: row.chosenCoverId === personId ? successorId : row.chosenCoverId,
+    }))
+    .map(row => applyCover(row, absences));
+  await saveRows(store, 'taskOccurrences', openRows, nextRows);
+}
+
+/**
+ * Passes a departing person's tasks, open occurrences and cover duties to `successorId`, and
+ * deletes their unfinished absences. Completions keep their name. `store` must reach every row.
+ */
+export async function handOverTasks(
+  store: Store,
+  { today }: Pick<MutationContext, 'today'>,
+  handover: Handover,
+): Promise<void> {
+  await handOverAbsences(store, handover, today);
+  await handOverSeries(store, handover, today);
+  await handOverOccurrences(store, handover);
+}

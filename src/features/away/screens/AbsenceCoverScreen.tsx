@@ -1,0 +1,65 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import {
+  buildCoverPlan,
+  listAffectedOccurrences,
+} from '../../../../domain/absences/affectedOccurrences';
+import type { CoverPlan } from '../../../../domain/absences/rows';
+import { pickChangedFields } from '../../../../domain/core/changedFields';
+import { createId } from '../../../../domain/core/ids';
+import { MissingScreen } from '../../../components';
+import type { ScreenProps } from '../../../navigation/types';
+import {
+  useCrew,
+  useInitialRow,
+  useMutate,
+  useRows,
+  useTable,
+  useToday,
+} from '../../../sync/hooks';
+import { AbsenceCoverView } from './AbsenceCoverScreen.view';
+
+export function AbsenceCoverScreen({
+  navigation,
+  route,
+}: ScreenProps<'AbsenceCover'>): ReactElement {
+  const { absenceId, period } = route.params;
+  const mutate = useMutate();
+  const crew = useCrew();
+  const absences = useRows('absences');
+  const absence = useInitialRow('absences', absenceId);
+  const today = useToday();
+  const tasks = useTable('tasks');
+  const taskOccurrences = useTable('taskOccurrences');
+  const affectedOccurrences = useMemo(
+    () => listAffectedOccurrences({ tasks, taskOccurrences }, period, today),
+    [tasks, taskOccurrences, period, today],
+  );
+  const [initialPlan] = useState(() => buildCoverPlan(absence, period, affectedOccurrences));
+
+  async function saveAbsence(plan: CoverPlan): Promise<void> {
+    const values = { ...period, ...plan };
+    if (absence) {
+      const changes = pickChangedFields({ ...absence, ...initialPlan }, values);
+      await mutate('updateAbsence', { id: absence.id, ...changes });
+    } else {
+      await mutate('createAbsence', { id: createId(), ...values });
+    }
+    // Closes both steps.
+    navigation.pop(2);
+  }
+
+  if (absenceId !== undefined && absence === undefined) {
+    return <MissingScreen />;
+  }
+  return (
+    <AbsenceCoverView
+      period={period}
+      initialPlan={initialPlan}
+      affectedOccurrences={affectedOccurrences}
+      crew={crew}
+      absences={absences}
+      today={today}
+      onSubmit={saveAbsence}
+    />
+  );
+}

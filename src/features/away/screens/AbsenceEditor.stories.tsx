@@ -1,0 +1,24 @@
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { CREW, ignoreEvent, ignoreSubmission, JO, TODAY } from '../../../../dev/storybook/fixtures';
+import { AbsenceEditorView } from './AbsenceEditorScreen.view';
+
+export default {
+  title: 'Away/Dates',
+  component: AbsenceEditorView,
+  args: {
+    initialPeriod: { personId: JO.id, from: '2027-01-12', to: '2027-01-14' },
+    persons: CREW,
+    today: TODAY,
+    onContinue: ignoreEvent,
+  },
+} satisfies Meta<typeof AbsenceEditorView>;
+
+type Story = StoryObj<typeof AbsenceEditorView>;
+
+export const New: Story = {};
+export const Active: Story = {
+  args: {
+    today: '2027-01-13',
+    storedAbsence: { onReturnToday: ignoreSubmission, onDelete: ignoreSubmission },
+  },
+};
