@@ -13,7 +13,7 @@ import {
   formatTime,
   joinDetails,
 } from '../../i18n/format';
-import { canViewerEdit, getPersonName, listOtherAppUsers, type Viewer } from './viewer';
+import { canViewerEdit, getPersonName, listRecipients, type Viewer } from './viewer';
 
 const MAX_EXCERPT_LENGTH = 40;
 const MAX_LAPSED_DAY_COUNT = 60;
@@ -28,12 +28,14 @@ export function describeAudience(audience: Audience, viewer: Viewer): string {
   if (audience.isSharedWithHousehold) {
     return t('audience.household');
   }
-  const names = listOtherAppUsers(viewer)
-    .filter(person => audience.sharedWith.includes(person.id))
-    .map(person => person.displayName);
+  const names = listRecipients(viewer, audience).map(person => person.displayName);
   return names.length === 0
     ? t('audience.private')
     : t('audience.sharedWith', { names: formatList(names) });
+}
+
+function isShared(audience: Audience, viewer: Viewer): boolean {
+  return audience.isSharedWithHousehold || listRecipients(viewer, audience).length > 0;
 }
 
 /** The name of the person who edits and shares `record`. */
@@ -80,18 +82,25 @@ export function summariseRecord(record: RecordRow, viewer: Viewer): string {
   const audience = canViewerEdit(viewer, record) ? describeAudience(record, viewer) : null;
   // Health lists the records that the viewer edits under their owner's name.
   const healthOwnership = audience === null && ownership;
+  const sharedLabel = audience !== null && isShared(record, viewer) && t('audience.shared');
   switch (getRecordKind(record)) {
     case 'records':
       return joinDetails(describeCategory(record), ownership, audience);
     case 'health':
       return joinDetails(healthOwnership, audience);
     case 'medication':
-      return joinDetails(healthOwnership, record.dose, describeMedicationTimes(record));
+      return joinDetails(
+        healthOwnership,
+        record.dose,
+        describeMedicationTimes(record),
+        sharedLabel,
+      );
     case 'emergencyContact':
       return joinDetails(
         healthOwnership,
         record.relationship,
         record.phoneNumber.replace(/ /g, '\u00a0'),
+        sharedLabel,
       );
     case 'note':
       return joinDetails(

@@ -2,7 +2,7 @@ import type { Table } from '../../../domain/core/tables';
 import { isAppUser } from '../../../domain/crew/persons';
 import type { Person } from '../../../domain/crew/rows';
 import { canEditRecord } from '../../../domain/records/permissions';
-import type { RecordRow } from '../../../domain/records/rows';
+import type { Audience, RecordRow } from '../../../domain/records/rows';
 
 /** The signed-in person, and what a view needs to describe a record to them. */
 export interface Viewer {
@@ -18,6 +18,11 @@ function listPersons({ persons }: Viewer): Person[] {
 
 export function listOtherAppUsers(viewer: Viewer): Person[] {
   return listPersons(viewer).filter(person => isAppUser(person) && person.id !== viewer.personId);
+}
+
+/** Omits the removed persons that `sharedWith` can still name. */
+export function listRecipients(viewer: Viewer, { sharedWith }: Audience): Person[] {
+  return listOtherAppUsers(viewer).filter(person => sharedWith.includes(person.id));
 }
 
 export function listPersonsInCare(viewer: Viewer): Person[] {

@@ -8,7 +8,7 @@ import type { Audience } from '../../../../domain/records/rows';
 import { Button, OptionList, PersonPicker, Row, Sheet, Text } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { describeAudience } from '../describeRecord';
-import { listOtherAppUsers, type Viewer } from '../viewer';
+import { listOtherAppUsers, listRecipients, type Viewer } from '../viewer';
 
 const SCOPES = ['private', 'chosen', 'household'] as const;
 type Scope = (typeof SCOPES)[number];
@@ -21,17 +21,11 @@ interface AudienceProps {
   onChange: (audience: Audience) => void;
 }
 
-function listRecipientIds({ sharedWith }: Audience, viewer: Viewer): string[] {
-  return listOtherAppUsers(viewer)
-    .map(person => person.id)
-    .filter(id => sharedWith.includes(id));
-}
-
 function getScope(audience: Audience, viewer: Viewer): Scope {
   if (audience.isSharedWithHousehold) {
     return 'household';
   }
-  return listRecipientIds(audience, viewer).length > 0 ? 'chosen' : 'private';
+  return listRecipients(viewer, audience).length > 0 ? 'chosen' : 'private';
 }
 
 function buildAudience(scope: Scope, chosenIds: string[]): Audience {
@@ -45,7 +39,9 @@ function AudienceForm({ audience, viewer, onChange }: AudienceProps): ReactEleme
   const { t } = useTranslation(['records', 'common']);
   const isReadOnly = useIsReadOnly();
   const [scope, setScope] = useState(getScope(audience, viewer));
-  const [chosenIds, setChosenIds] = useState(listRecipientIds(audience, viewer));
+  const [chosenIds, setChosenIds] = useState(
+    listRecipients(viewer, audience).map(person => person.id),
+  );
   const isAllowed = (nextAudience: Audience): boolean =>
     !isReadOnly || isAudienceSubset(nextAudience, audience);
   const candidates = listOtherAppUsers(viewer).filter(person =>

@@ -1,4 +1,3 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import type { ReactElement } from 'react';
@@ -37,8 +36,6 @@ export function MedicationLogView({
     const time = formatInstantTime(takenAt, viewer.timezone);
     return (
       <Row
-        icon={faCheck}
-        iconTone="success"
         title={t('doses.takenAt', { time })}
         subtitle={t('doses.loggedBy', { name: getPersonName(viewer, loggedBy) })}
         badges={

@@ -56,6 +56,7 @@ export function RecordEditorView({
       submitLabel={t(`kinds.${kind}.save`)}
       deleteAction={deleteAction}
     >
+      {isShareable && <SubjectField control={control} viewer={viewer} isNew={isNew} />}
       <FormTextField
         control={control}
         name="title"
@@ -65,7 +66,6 @@ export function RecordEditorView({
         autoCapitalize={kind === 'emergencyContact' ? 'words' : 'sentences'}
         autoCorrect={kind !== 'medication' && kind !== 'emergencyContact'}
       />
-      {isShareable && <SubjectField control={control} viewer={viewer} isNew={isNew} />}
       <KindFields control={control} kind={kind} />
       <FormTextField
         multiline
