@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { absenceMutations } from './absences/mutations';
+import { householdMutations } from './crew/householdMutations';
 import { crewMutations } from './crew/mutations';
 import { allRecordMutations } from './records/mutations';
 import { moneyMutations } from './money/mutations';
@@ -11,6 +12,7 @@ import { travelMutations } from './travel/mutations';
 export const mutations = {
   ...absenceMutations,
   ...crewMutations,
+  ...householdMutations,
   ...allRecordMutations,
   ...moneyMutations,
   ...regularStayMutations,

@@ -1,7 +1,9 @@
+import type { Account } from '../domain/accounts/account';
 import type { CreateHouseholdInput } from '../domain/accounts/inputs';
 import type { CollectionName, Row } from '../domain/collections';
 import type { Actor } from '../domain/core/mutation';
 import type { Store } from '../domain/core/store';
+import type { RemovePersonInput } from '../domain/crew/removal';
 import type { Subscription } from '../domain/subscription/status';
 import type { SyncResponse } from '../domain/sync/protocol';
 import type { AttachmentStorage } from './attachmentStorage';
@@ -31,6 +33,10 @@ export interface AccountStorage {
   /** Creates the account if `email` is new. Returns its person's id, or null without a household. */
   createSession(email: string, session: NewSession): Promise<string | null>;
   deleteSession(tokenHash: string): Promise<void>;
+  getAccount(caller: Caller): Promise<Account>;
+  /** Replaces another account that has `email` but no household, and so no data. */
+  setEmail(caller: Caller, email: string): Promise<void>;
+  revokeSession(caller: Caller, sessionId: string): Promise<void>;
 }
 
 export interface JoinRequest {
@@ -47,6 +53,12 @@ export interface HouseholdStorage {
   /** Returns the Member's person id. */
   joinHousehold(request: JoinRequest): Promise<string>;
   setSubscription(caller: Caller, subscription: Subscription): Promise<void>;
+}
+
+export interface MembershipStorage {
+  removePerson(caller: Caller, input: RemovePersonInput): Promise<void>;
+  transferOwnership(caller: Caller, personId: string): Promise<void>;
+  deleteAccount(caller: Caller): Promise<void>;
 }
 
 export interface Idempotency {
@@ -104,6 +116,7 @@ export interface ChangeFeed {
 export interface ServerStorage {
   accounts: AccountStorage;
   households: HouseholdStorage;
+  membership: MembershipStorage;
   rows: RowStorage;
   attachments: AttachmentStorage;
   rateLimits: RateLimitStorage;

@@ -12,3 +12,7 @@ export function assertSameRequest(idempotency: Idempotency, storedRequestHash: s
     throw new RequestError(409, 'idempotency_key_reused', message);
   }
 }
+
+export function createEmailInUseError(): RequestError {
+  return new RequestError(409, 'email_in_use', 'email belongs to another account');
+}

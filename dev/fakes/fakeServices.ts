@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand';
+import { createNetworkError } from '../../src/api/apiErrors';
 import { createHttpClient } from '../../src/api/httpClient';
 import type { Services } from '../../src/services/services';
 import { version } from '../../app.json';
@@ -67,6 +68,13 @@ export function createFakeServices(device: StoreApi<DeviceState>): Services {
     sharing: {
       shareContent: async ({ message, imageUris = [] }) =>
         recordSystemCall([`Share: ${message}`, ...imageUris.map(() => '[image]')].join('\n')),
+      async shareDownload({ url, headers, fileName }) {
+        if (!device.getState().isOnline) {
+          throw createNetworkError('the fake device is offline');
+        }
+        const href = URL.createObjectURL(await (await fetch(url, { headers })).blob());
+        Object.assign(document.createElement('a'), { href, download: fileName }).click();
+      },
       deleteSharedFiles: () => Promise.resolve(),
     },
   };

@@ -26,7 +26,7 @@ export function buildPerson(
   };
 }
 
-export const SAM = buildPerson('Sam', 0, { role: 'owner' });
+export const SAM = buildPerson('Sam', 0, { role: 'owner', hasEmail: true });
 export const JO = buildPerson('Jo', 1);
 export const MIA = buildPerson('Mia', 2);
 export const LEO = buildPerson('Leo', 3, { role: 'managed', carerId: JO.id });

@@ -5,7 +5,7 @@ import { idSchema, titleSchema } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
 import { assertWritable } from '../subscription/status';
-import { assertOwner, isAppUser } from './persons';
+import { assertAppUser, assertOwner } from './persons';
 import { PERSON_DEFAULTS, personSchema } from './rows';
 
 export const MAX_MANAGED_PERSON_COUNT = 30;
@@ -31,17 +31,6 @@ const updatePersonInputSchema = personSchema
   .extend({ id: idSchema, carerId: idSchema.optional() })
   .strict();
 
-async function assertEligibleCarer(store: Store, carerId: string): Promise<void> {
-  const carer = await store.getRow('persons', carerId);
-  if (carer === null || !isAppUser(carer)) {
-    throw new RequestError(
-      400,
-      'unknown_person',
-      `carerId (${carerId}) must be the Owner or a Member`,
-    );
-  }
-}
-
 async function createManagedPerson(
   store: Store,
   context: MutationContext,
@@ -49,7 +38,7 @@ async function createManagedPerson(
 ): Promise<void> {
   assertOwner(context);
   const carerId = input.carerId ?? context.personId;
-  await assertEligibleCarer(store, carerId);
+  await assertAppUser(store, 'carerId', carerId);
   const persons = await store.listRows('persons');
   const managedCount = persons.filter(
     person => person.role === 'managed' && !person.removedAt,
@@ -94,7 +83,7 @@ async function updatePerson(
     assertWritable(context.subscriptionStatus);
   }
   if (carerId !== undefined) {
-    await assertEligibleCarer(store, carerId);
+    await assertAppUser(store, 'carerId', carerId);
   }
   await store.updateRow('persons', id, changes);
 }

@@ -10,6 +10,10 @@ export function isAppUser(person: Person): boolean {
   return person.role !== 'managed' && person.removedAt === null;
 }
 
+export function isAloneInHousehold(persons: readonly Person[]): boolean {
+  return persons.filter(isAppUser).length === 1;
+}
+
 export function getPersonTimezone(person: Person, household: Household): string {
   return person.timezone ?? household.timezone;
 }
@@ -52,6 +56,21 @@ export async function assertCurrentPersons(
       400,
       'unknown_person',
       `${fieldName} (${unknownId}) is not in the household`,
+    );
+  }
+}
+
+export async function assertAppUser(
+  store: Store,
+  fieldName: string,
+  personId: string,
+): Promise<void> {
+  const person = await store.getRow('persons', personId);
+  if (person === null || !isAppUser(person)) {
+    throw new RequestError(
+      400,
+      'unknown_person',
+      `${fieldName} (${personId}) must be the Owner or a Member`,
     );
   }
 }

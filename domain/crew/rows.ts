@@ -45,6 +45,8 @@ export const personSchema = z.object({
   role: z.enum(['owner', 'member', 'managed']),
   displayName: titleSchema,
   authUserId: idSchema.nullable(),
+  /** Whether the person's account has an email. The address itself is not shared. */
+  hasEmail: z.boolean(),
   carerId: idSchema.nullable(),
   quietStart: timeSchema,
   quietEnd: timeSchema,
@@ -60,6 +62,7 @@ export type PersonRole = Person['role'];
 
 export const PERSON_DEFAULTS = {
   authUserId: null,
+  hasEmail: false,
   carerId: null,
   quietStart: '22:00',
   quietEnd: '07:00',

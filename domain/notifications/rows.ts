@@ -5,7 +5,14 @@ import { idSchema, instantSchema, rowKeyFields } from '../core/fields';
 export const notificationSchema = z.object({
   ...rowKeyFields,
   recipientId: idSchema,
-  kind: z.enum(['memberJoined', 'carerAssigned', 'carerUnassigned']),
+  kind: z.enum([
+    'memberJoined',
+    'memberLeft',
+    'removedFromHousehold',
+    'ownershipReceived',
+    'carerAssigned',
+    'carerUnassigned',
+  ]),
   sourceId: idSchema,
   deliveredAt: instantSchema,
   readAt: instantSchema.nullable(),

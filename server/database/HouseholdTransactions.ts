@@ -10,7 +10,7 @@ const MAX_CACHE_ENTRY_COUNT = 20_000;
 
 type Operation<Result> = (connection: Connection, session: RequestSession) => Promise<Result>;
 
-/** Runs transactions as the caller's person, under row-level security. */
+/** Runs transactions as the caller's person. */
 export class HouseholdTransactions {
   private readonly database: Database;
   private readonly changeFeed: PostgresChangeFeed;
@@ -36,10 +36,14 @@ export class HouseholdTransactions {
   }
 
   /** Locks the household, runs `operation`, and wakes the household's long polls after the commit. */
-  async runWrite(caller: Caller, operation: Operation<unknown>): Promise<void> {
+  async runWrite(
+    caller: Caller,
+    operation: Operation<unknown>,
+    kind: 'requestWrite' | 'owner' = 'requestWrite',
+  ): Promise<void> {
     const queueKey = this.householdIdsByTokenHash.get(caller.tokenHash) ?? caller.tokenHash;
     const householdId = await this.writeQueues.memo(queueKey).enqueue(() =>
-      this.database.runTransaction('requestWrite', async connection => {
+      this.database.runTransaction(kind, async connection => {
         const session = await beginHouseholdWrite(connection, caller);
         await operation(connection, session);
         return session.actor.householdId;

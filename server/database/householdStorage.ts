@@ -29,12 +29,21 @@ export function createHouseholdStorage(
           await insertSession(connection, null, session);
         }
         await authenticateAccount(connection, session);
-        return connection.queryRow<{ householdId: string; personId: string }>(
-          'select joined_household_id as "householdId", joined_person_id as "personId" from join_household($1, $2, $3)',
+        return connection.queryRow<{
+          householdId: string;
+          personId: string;
+          previousHouseholdId: string | null;
+        }>(
+          `select joined_household_id as "householdId", joined_person_id as "personId",
+             previous_household_id as "previousHouseholdId"
+           from join_household($1, $2, $3)`,
           [code, displayName, MAX_APP_USER_COUNT],
         );
       });
       changeFeed.publish(joined.householdId);
+      if (joined.previousHouseholdId !== null) {
+        changeFeed.publish(joined.previousHouseholdId);
+      }
       return joined.personId;
     },
 

@@ -6,6 +6,7 @@ import type { Database } from './Database';
 import { createHouseholdStorage } from './householdStorage';
 import { HouseholdTransactions } from './HouseholdTransactions';
 import { createJobStorage } from './jobStorage';
+import { createMembershipStorage } from './membershipStorage';
 import { PostgresChangeFeed } from './PostgresChangeFeed';
 import { createRateLimitStorage } from './rateLimitStorage';
 import { createRowStorage } from './rowStorage';
@@ -19,7 +20,8 @@ export async function createPostgresStorage(
   await changeFeed.connect();
   const transactions = new HouseholdTransactions(database, changeFeed);
   return {
-    accounts: createAccountStorage(database),
+    accounts: createAccountStorage(database, transactions),
+    membership: createMembershipStorage(database, transactions),
     households: createHouseholdStorage(database, transactions, changeFeed),
     rows: createRowStorage(transactions),
     attachments: createAttachmentStorage(transactions),

@@ -33,12 +33,16 @@ async function querySession(
   };
 }
 
-/** Sets the current account, which need not have a household. */
-export async function authenticateAccount(connection: Connection, caller: Caller): Promise<void> {
-  await connection.query('select from authenticate_session($1, $2)', [
-    caller.tokenHash,
-    caller.now,
-  ]);
+/** Sets the current account. Returns whether it has a household. */
+export async function authenticateAccount(
+  connection: Connection,
+  caller: Caller,
+): Promise<boolean> {
+  const { hasHousehold } = await connection.queryRow<{ hasHousehold: boolean }>(
+    'select household_id is not null as "hasHousehold" from authenticate_session($1, $2)',
+    [caller.tokenHash, caller.now],
+  );
+  return hasHousehold;
 }
 
 export function beginHouseholdRead(

@@ -12,6 +12,17 @@ export class BinaryResponse {
   }
 }
 
+/** A response that is too large to hold in memory. */
+export class StreamedResponse {
+  readonly contentType: string;
+  readonly chunks: AsyncIterable<Uint8Array>;
+
+  constructor(contentType: string, chunks: AsyncIterable<Uint8Array>) {
+    this.contentType = contentType;
+    this.chunks = chunks;
+  }
+}
+
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** A segment such as `:id` matches any value. The first segment is always literal. */

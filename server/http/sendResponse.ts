@@ -1,7 +1,8 @@
 import type { ServerResponse } from 'node:http';
+import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { BinaryResponse } from './router';
+import { BinaryResponse, StreamedResponse } from './router';
 
 // A smaller body fits in one packet with its headers, so compression would only cost time.
 const MIN_COMPRESSED_BYTE_COUNT = 800;
@@ -14,6 +15,13 @@ export async function sendResponse(
   body: object,
 ): Promise<void> {
   const headers: Record<string, string | number> = { 'cache-control': 'no-store' };
+  if (body instanceof StreamedResponse) {
+    await pipeline(
+      body.chunks,
+      response.writeHead(status, { ...headers, 'content-type': body.contentType }),
+    );
+    return;
+  }
   let content: Buffer;
   if (body instanceof BinaryResponse) {
     content = body.content;

@@ -6,6 +6,7 @@ create table persons (
   role text not null check (role in ('owner', 'member', 'managed')),
   display_name title not null,
   auth_user_id uuid,
+  has_email boolean not null default false,
   carer_id uuid,
   quiet_start time_of_day not null default '22:00',
   quiet_end time_of_day not null default '07:00',

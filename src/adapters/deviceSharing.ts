@@ -1,5 +1,6 @@
-import { CachesDirectoryPath, copyFile, mkdir } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, copyFile, downloadFile, mkdir } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import { createNetworkError } from '../api/apiErrors';
 import type { Sharing } from '../services/sharing';
 import { deletePathIfPresent } from './deviceFileStorage';
 
@@ -10,6 +11,11 @@ function deleteSharedFiles(): Promise<void> {
   return deletePathIfPresent(SHARED_DIRECTORY);
 }
 
+async function resetSharedDirectory(): Promise<void> {
+  await deleteSharedFiles();
+  await mkdir(SHARED_DIRECTORY);
+}
+
 async function copyToSharedDirectory(uri: string, index: number): Promise<string> {
   const path = `${SHARED_DIRECTORY}/photo-${index + 1}${uri.slice(uri.lastIndexOf('.'))}`;
   await copyFile(uri, path);
@@ -17,9 +23,17 @@ async function copyToSharedDirectory(uri: string, index: number): Promise<string
 }
 
 export const deviceSharing: Sharing = {
+  async shareDownload({ title, fileName, url, headers }) {
+    await resetSharedDirectory();
+    const toFile = `${SHARED_DIRECTORY}/${fileName}`;
+    const result = await downloadFile({ fromUrl: url, toFile, headers }).promise.catch(() => null);
+    if (result?.statusCode !== 200) {
+      throw createNetworkError(`downloading ${fileName} ended with status ${result?.statusCode}`);
+    }
+    await Share.open({ title, url: `file://${toFile}`, failOnCancel: false });
+  },
   async shareContent({ title, message, imageUris = [] }) {
-    await deleteSharedFiles();
-    await mkdir(SHARED_DIRECTORY);
+    await resetSharedDirectory();
     const urls = await Promise.all(imageUris.map(copyToSharedDirectory));
     const images = urls.length > 0 ? { urls, type: 'image/*' } : {};
     await Share.open({ title, subject: title, message, failOnCancel: false, ...images });

@@ -26,6 +26,14 @@ export class ApiClient {
     this.token = token;
   }
 
+  /** For a download that the operating system writes straight to a file. */
+  describeDownload(path: string): { url: string; headers: Record<string, string> } {
+    return {
+      url: this.httpClient.getUri({ url: path }),
+      headers: { authorization: `Bearer ${this.token}` },
+    };
+  }
+
   /** Rejects with a `RequestError`. */
   async sendRequest<Result extends object = object>(call: ApiCall): Promise<Result> {
     const controller = new AbortController();

@@ -14,6 +14,7 @@ export * from './forms/TextField';
 export * from './forms/useFormSubmission';
 export * from './forms/useValidatedForm';
 export * from './layout/CardList';
+export * from './layout/DecisionScreen';
 export * from './layout/MissingScreen';
 export * from './layout/PageTitle';
 export * from './layout/Screen';

@@ -6,6 +6,7 @@ import more from '../features/more/locales/en.json';
 import onboarding from '../features/onboarding/locales/en.json';
 import records from '../features/records/locales/en.json';
 import regularStays from '../features/regularStays/locales/en.json';
+import settings from '../features/settings/locales/en.json';
 import subscription from '../features/subscription/locales/en.json';
 import tasks from '../features/tasks/locales/en.json';
 import travel from '../features/travel/locales/en.json';
@@ -26,6 +27,7 @@ export const ENGLISH_RESOURCES = {
   records,
   recurrence,
   regularStays,
+  settings,
   subscription,
   tasks,
   travel,

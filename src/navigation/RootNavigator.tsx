@@ -56,7 +56,7 @@ function HouseholdNavigator(): ReactElement {
     return <StackNavigator groupName="firstSync" />;
   }
   if (subscriptionStatus === 'none') {
-    return <StackNavigator groupName="unsubscribed" />;
+    return <StackNavigator groupName="unsubscribed" isReadOnly />;
   }
   return (
     <StackNavigator

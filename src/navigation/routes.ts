@@ -5,11 +5,13 @@ import { MoreScreen } from '../features/more';
 import {
   FirstSyncScreen,
   householdSetupScreens,
+  JoinScreen,
   signInScreens,
   StorageFailureScreen,
 } from '../features/onboarding';
 import { recordScreens } from '../features/records';
 import { regularStayScreens } from '../features/regularStays';
+import { settingsScreens } from '../features/settings';
 import { subscriptionScreens } from '../features/subscription';
 import { taskScreens, WeekScreen } from '../features/tasks';
 import { travelScreens, travelTabScreens } from '../features/travel';
@@ -24,7 +26,7 @@ export const SCREEN_GROUPS = {
   withoutHousehold: { ...householdSetupScreens },
   storageFailed: { Startup: StorageFailureScreen },
   firstSync: { Startup: FirstSyncScreen },
-  unsubscribed: { ...subscriptionScreens },
+  unsubscribed: { ...subscriptionScreens, ...settingsScreens, Join: JoinScreen },
   tabs: {
     Week: WeekScreen,
     Records: recordScreens.Records,
@@ -33,10 +35,12 @@ export const SCREEN_GROUPS = {
   },
   /** Pushed above the tabs. */
   signedIn: {
+    Join: JoinScreen,
     ...awayScreens,
     ...crewScreens,
     ...recordScreens,
     ...regularStayScreens,
+    ...settingsScreens,
     ...subscriptionScreens,
     ...taskScreens,
     ...travelScreens,

@@ -9,6 +9,7 @@ import type { MoreRouteParams } from '../features/more';
 import type { OnboardingRouteParams } from '../features/onboarding';
 import type { RecordRouteParams } from '../features/records';
 import type { RegularStayRouteParams } from '../features/regularStays';
+import type { SettingsRouteParams } from '../features/settings';
 import type { SubscriptionRouteParams } from '../features/subscription';
 import type { TaskRouteParams } from '../features/tasks';
 import type { TravelRouteParams } from '../features/travel';
@@ -20,6 +21,7 @@ export type FeatureRouteParams = AwayRouteParams &
   OnboardingRouteParams &
   RecordRouteParams &
   RegularStayRouteParams &
+  SettingsRouteParams &
   SubscriptionRouteParams &
   TaskRouteParams &
   TravelRouteParams &

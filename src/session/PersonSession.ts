@@ -1,6 +1,8 @@
+import { RequestError } from '../../domain/core/errors';
 import { createId } from '../../domain/core/ids';
 import type { Mutate } from '../../domain/mutations';
-import { ApiClient } from '../api/ApiClient';
+import { ApiClient, type ApiCall } from '../api/ApiClient';
+import { createNetworkError } from '../api/apiErrors';
 import type { Services } from '../services/services';
 import { LocalDatabase } from '../sync/LocalDatabase';
 import { purgeArea } from '../sync/personStorage';
@@ -99,6 +101,24 @@ export class PersonSession {
     await this.database.enqueueMutation(mutationName, input);
     void this.syncLoop.requestSync();
   };
+
+  /** Sends the outbox. Rejects if the phone is offline or any edit remains unsent. */
+  async flushEdits(): Promise<void> {
+    await this.syncLoop.requestSync();
+    if (this.syncLoop.getStatus().isOffline) {
+      throw createNetworkError('the latest sync failed');
+    }
+    if (this.database.getVisibleData().pendingEditCount > 0) {
+      throw new RequestError(409, 'unsent_edits', 'the outbox is not empty');
+    }
+  }
+
+  /** For a request that changes access, which queued edits must precede. Resolves once it shows. */
+  async sendAfterEdits(call: ApiCall): Promise<void> {
+    await this.flushEdits();
+    await this.api.sendRequest(call);
+    await this.syncLoop.requestSync();
+  }
 
   async retryEdit(entryId: string): Promise<void> {
     await this.database.retryEntry(entryId);

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import type { Account } from '../../domain/accounts/account';
 import type { SessionCredentials } from '../../domain/accounts/inputs';
 import { SerialQueue } from '../../domain/core/SerialQueue';
-import { ApiClient } from '../api/ApiClient';
+import { ApiClient, type ApiCall } from '../api/ApiClient';
 import type { SecureStorage } from '../services/storage';
 import { PersonSession, type SessionServices } from './PersonSession';
 
@@ -61,12 +62,30 @@ export class SessionManager {
     });
   }
 
-  /** Continues the current session as `personId`, once its account has a household. */
-  async assignPerson(personId: string): Promise<void> {
-    if (this.token === null) {
-      throw new Error('assignPerson requires a session token');
+  /** Sends a request that creates or joins a household, and continues as the resulting person. */
+  async enterHousehold(call: ApiCall): Promise<void> {
+    const { token, session } = this;
+    const api = this.getApi();
+    if (session !== null) {
+      await session.sendAfterEdits(call);
+    } else if (token === null) {
+      await this.signIn(await api.sendRequest<SessionCredentials>(call));
+    } else {
+      // An earlier attempt can have succeeded although its response was lost.
+      const account = await api.sendRequest<Account>({ method: 'GET', path: '/account' });
+      const { personId } = account.personId
+        ? account
+        : await api.sendRequest<Pick<Account, 'personId'>>(call);
+      await this.signIn({ token, personId });
     }
-    await this.signIn({ token: this.token, personId });
+  }
+
+  /** Queued, so that the 401 that the deletion causes is not mistaken for a revocation. */
+  deleteAccount(): Promise<void> {
+    return this.queue.enqueue(async () => {
+      await this.getApi().sendRequest({ method: 'DELETE', path: '/account' });
+      await this.endSession({ wasRevoked: false });
+    });
   }
 
   /** Purges everything of the person's, unsent edits included. */

@@ -59,6 +59,14 @@ export function useActor(): Actor {
   return actor;
 }
 
+export function useCurrentPerson(): Person {
+  const person = useRow('persons', useActor().personId);
+  if (person === undefined) {
+    throw new Error('useCurrentPerson was called before the first snapshot');
+  }
+  return person;
+}
+
 export function useHousehold(): Household {
   const household = useRow('households', useActor().householdId);
   if (household === undefined) {

@@ -17,6 +17,7 @@ export interface MemoryAccount {
 }
 
 export interface MemorySession extends NewSession {
+  id: string;
   account: MemoryAccount;
 }
 
@@ -32,11 +33,36 @@ export function buildAccount(email: string | null): MemoryAccount {
 
 /** What PostgreSQL holds for the real server. */
 export class MemoryState {
-  readonly accountsByEmail = new Map<string, MemoryAccount>();
+  readonly accountsByPersonId = new Map<string, MemoryAccount>();
   readonly sessionsByTokenHash = new Map<string, MemorySession>();
   readonly households = new Map<string, MemoryHousehold>();
   readonly changeEmitter = new EventEmitter().setMaxListeners(0);
   private readonly writeQueue = new SerialQueue();
+
+  addSession(account: MemoryAccount, session: NewSession): void {
+    this.accountsByPersonId.set(account.personId, account);
+    this.sessionsByTokenHash.set(session.tokenHash, { ...session, id: createId(), account });
+  }
+
+  listSessions(account: MemoryAccount): MemorySession[] {
+    return [...this.sessionsByTokenHash.values()].filter(session => session.account === account);
+  }
+
+  findAccount(email: string): MemoryAccount | undefined {
+    return [...this.accountsByPersonId.values()].find(account => account.email === email);
+  }
+
+  /** The account must be alone in its household, if it has one. */
+  deleteAccount(account: MemoryAccount): void {
+    this.accountsByPersonId.delete(account.personId);
+    this.listSessions(account).forEach(session =>
+      this.sessionsByTokenHash.delete(session.tokenHash),
+    );
+    if (account.householdId !== null) {
+      this.households.delete(account.householdId);
+      this.changeEmitter.emit(account.householdId);
+    }
+  }
 
   getAccount({ tokenHash }: Caller): MemoryAccount {
     const session = this.sessionsByTokenHash.get(tokenHash);
@@ -66,23 +92,38 @@ export class MemoryState {
     return actor;
   }
 
-  /** Commits the writes of `operation` unless it throws. */
+  /** Commits the writes to every store that `operation` opens, unless it throws. */
+  writeHouseholds(
+    operation: (openStore: (householdId: string) => MemoryStore) => Promise<void>,
+  ): Promise<void> {
+    return this.writeQueue.enqueue(async () => {
+      const stores = new Map<string, MemoryStore>();
+      await operation(householdId => {
+        const store =
+          stores.get(householdId) ?? new MemoryStore(this.getHousehold(householdId).tables);
+        stores.set(householdId, store);
+        return store;
+      });
+      stores.forEach((store, householdId) => this.commitTables(householdId, store.getTables()));
+    });
+  }
+
   writeHousehold(
     householdId: string,
     operation: (store: MemoryStore) => Promise<void>,
   ): Promise<void> {
-    return this.writeQueue.enqueue(async () => {
-      const { tables, version } = this.getHousehold(householdId);
-      const store = new MemoryStore(tables);
-      await operation(store);
-      if (store.getTables() !== tables) {
-        this.households.set(householdId, {
-          tables: store.getTables(),
-          version: version + 1,
-          nextJobAt: new Date(0),
-        });
-        this.changeEmitter.emit(householdId);
-      }
-    });
+    return this.writeHouseholds(openStore => operation(openStore(householdId)));
+  }
+
+  private commitTables(householdId: string, tables: Tables): void {
+    const household = this.getHousehold(householdId);
+    if (tables !== household.tables) {
+      this.households.set(householdId, {
+        tables,
+        version: household.version + 1,
+        nextJobAt: new Date(0),
+      });
+      this.changeEmitter.emit(householdId);
+    }
   }
 }

@@ -2,6 +2,7 @@ import type { JobStorage, RateLimitStorage, ServerStorage } from '../../../serve
 import { createMemoryAccounts } from './memoryAccounts';
 import { createMemoryAttachments } from './memoryAttachments';
 import { createMemoryHouseholds } from './memoryHouseholds';
+import { createMemoryMembership } from './memoryMembership';
 import { createMemoryRows } from './memoryRows';
 import { MemoryState } from './MemoryState';
 
@@ -50,6 +51,7 @@ export function createMemoryStorage(): ServerStorage {
   return {
     accounts: createMemoryAccounts(state),
     households: createMemoryHouseholds(state),
+    membership: createMemoryMembership(state),
     rows,
     attachments: createMemoryAttachments(state, rows),
     rateLimits: createMemoryRateLimits(),

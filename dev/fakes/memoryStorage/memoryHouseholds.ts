@@ -1,15 +1,11 @@
 import { RequestError } from '../../../domain/core/errors';
 import { createId } from '../../../domain/core/ids';
-import { requireRow, type Store } from '../../../domain/core/store';
-import { isAppUser } from '../../../domain/crew/persons';
-import {
-  MAX_APP_USER_COUNT,
-  PERSON_DEFAULTS,
-  type Invite,
-  type Person,
-} from '../../../domain/crew/rows';
+import { deleteMatchingRows, requireRow, type Store } from '../../../domain/core/store';
+import { isAloneInHousehold, isAppUser } from '../../../domain/crew/persons';
+import { MAX_APP_USER_COUNT, type Invite } from '../../../domain/crew/rows';
 import type { HouseholdStorage } from '../../../server/storage';
-import { buildAccount, type MemoryAccount, type MemoryState } from './MemoryState';
+import { buildAccount, type MemoryState } from './MemoryState';
+import { insertNotice, moveAccount } from './moveAccount';
 
 function findInvite(state: MemoryState, code: string): Invite {
   const invites = [...state.households.values()].flatMap(household => [
@@ -38,19 +34,8 @@ async function assertJoinable(store: Store, invite: Invite, now: Date): Promise<
   }
 }
 
-async function addAppUser(
-  store: Store,
-  account: MemoryAccount,
-  fields: Pick<Person, 'householdId' | 'role' | 'displayName'>,
-): Promise<void> {
-  if (account.householdId !== null) {
-    throw new RequestError(409, 'already_in_household', 'the account already has a household');
-  }
-  const colorIndex = (await store.listRows('persons')).length;
-  await store.insertRows('persons', [
-    { ...PERSON_DEFAULTS, ...fields, id: account.personId, authUserId: account.id, colorIndex },
-  ]);
-  account.householdId = fields.householdId;
+function createAlreadyInHouseholdError(): RequestError {
+  return new RequestError(409, 'already_in_household', 'the account already has a household');
 }
 
 /** Stand-ins for the `SECURITY DEFINER` functions. */
@@ -59,8 +44,11 @@ export function createMemoryHouseholds(state: MemoryState): HouseholdStorage {
     async createHousehold(caller, { displayName, ...fields }) {
       const account = state.getAccount(caller);
       const householdId = createId();
-      await state.writeHousehold(householdId, async store => {
-        await store.insertRows('households', [
+      await state.writeHouseholds(async openStore => {
+        if (account.householdId !== null) {
+          throw createAlreadyInHouseholdError();
+        }
+        await openStore(householdId).insertRows('households', [
           {
             ...fields,
             id: householdId,
@@ -70,7 +58,12 @@ export function createMemoryHouseholds(state: MemoryState): HouseholdStorage {
             subscriptionExpiresAt: null,
           },
         ]);
-        await addAppUser(store, account, { householdId, role: 'owner', displayName });
+        await moveAccount(
+          openStore,
+          account,
+          { householdId, role: 'owner', displayName },
+          caller.now,
+        );
       });
       return account.personId;
     },
@@ -78,25 +71,35 @@ export function createMemoryHouseholds(state: MemoryState): HouseholdStorage {
     async joinHousehold({ code, displayName, session, isNewAccount }) {
       const account = isNewAccount ? buildAccount(null) : state.getAccount(session);
       const { id: inviteId, householdId } = findInvite(state, code);
-      await state.writeHousehold(householdId, async store => {
+      await state.writeHouseholds(async openStore => {
+        const store = openStore(householdId);
         await assertJoinable(store, await requireRow(store, 'invites', inviteId), session.now);
-        await addAppUser(store, account, { householdId, role: 'member', displayName });
+        if (account.householdId !== null) {
+          const previousStore = openStore(account.householdId);
+          if (
+            previousStore === store ||
+            !isAloneInHousehold(await previousStore.listRows('persons'))
+          ) {
+            throw createAlreadyInHouseholdError();
+          }
+          await deleteMatchingRows(previousStore, 'invites', {});
+        }
+        await moveAccount(
+          openStore,
+          account,
+          { householdId, role: 'member', displayName },
+          session.now,
+        );
         await store.updateRow('invites', inviteId, { usedBy: account.personId });
         const { ownerId } = await requireRow(store, 'households', householdId);
-        await store.insertRows('notifications', [
-          {
-            id: createId(),
-            householdId,
-            recipientId: ownerId,
-            kind: 'memberJoined',
-            sourceId: account.personId,
-            deliveredAt: session.now.toISOString(),
-            readAt: null,
-          },
-        ]);
+        await insertNotice(
+          store,
+          { householdId, recipientId: ownerId, kind: 'memberJoined', sourceId: account.personId },
+          session.now,
+        );
       });
       if (isNewAccount) {
-        state.sessionsByTokenHash.set(session.tokenHash, { ...session, account });
+        state.addSession(account, session);
       }
       return account.personId;
     },

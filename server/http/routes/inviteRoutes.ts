@@ -1,5 +1,6 @@
 import { INVITE_LIFETIME_MS } from '../../../domain/accounts/inputs';
 import { RequestError } from '../../../domain/core/errors';
+import { rowIdInputSchema } from '../../../domain/core/fields';
 import { createId } from '../../../domain/core/ids';
 import type { Actor } from '../../../domain/core/mutation';
 import type { Store } from '../../../domain/core/store';
@@ -74,5 +75,17 @@ export function createInviteRoutes({ storage }: ServerDependencies): Route[] {
     }
   }
 
-  return [{ method: 'POST', path: '/invites', handle: createInvite }];
+  async function revokeInvite(request: ApiRequest): Promise<void> {
+    const caller = request.getCaller();
+    const { id } = await request.readInput(rowIdInputSchema);
+    await storage.rows.runWrite(caller, null, async (store, actor) => {
+      assertOwner(actor);
+      await store.deleteRows('invites', [id]);
+    });
+  }
+
+  return [
+    { method: 'POST', path: '/invites', handle: createInvite },
+    { method: 'DELETE', path: '/invites/:id', handle: revokeInvite },
+  ];
 }

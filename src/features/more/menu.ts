@@ -1,6 +1,7 @@
 import { faBasketShopping } from '@fortawesome/free-solid-svg-icons/faBasketShopping';
 import { faBed } from '@fortawesome/free-solid-svg-icons/faBed';
 import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import { faHeartPulse } from '@fortawesome/free-solid-svg-icons/faHeartPulse';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
@@ -52,6 +53,7 @@ const MENU_GROUPS: MenuGroup[] = [
     rows: [
       { routeName: 'Crew', icon: faUsers, isOwnerOnly: true },
       { routeName: 'Paywall', icon: faCreditCard, isOwnerOnly: true },
+      { routeName: 'Settings', icon: faGear },
     ],
   },
 ];

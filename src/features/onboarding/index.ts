@@ -4,6 +4,11 @@ import { EmailScreen } from './screens/EmailScreen';
 import { JoinScreen } from './screens/JoinScreen';
 import { WelcomeScreen } from './screens/WelcomeScreen';
 
+export { RegionRow } from './components/RegionRow';
+export { requestEmailCode } from './requestEmailCode';
+export { CodeView } from './screens/CodeScreen.view';
+export { EmailView } from './screens/EmailScreen.view';
+export { JoinScreen };
 export { FirstSyncScreen, StorageFailureScreen } from './screens/StartupScreen';
 
 export type OnboardingRouteParams = {

@@ -18,15 +18,16 @@ import {
   Text,
 } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
+import { OpenInvites, type OpenInvitesProps } from '../components/OpenInvites';
 
-interface CrewViewProps {
+interface CrewViewProps extends OpenInvitesProps {
   householdName: string;
   crew: Person[];
   isGeneratingCode: boolean;
   errorMessage: string | null;
   onGenerateCode: () => void;
-  /** Without an id, it adds a person. */
-  onEditManagedPerson: (personId?: string) => void;
+  onSelectPerson: (person: Person) => void;
+  onAddManagedPerson: () => void;
 }
 
 export function CrewView({
@@ -35,7 +36,9 @@ export function CrewView({
   isGeneratingCode,
   errorMessage,
   onGenerateCode,
-  onEditManagedPerson,
+  onSelectPerson,
+  onAddManagedPerson,
+  ...inviteProps
 }: CrewViewProps): ReactElement {
   const { t } = useTranslation('crew');
   const isReadOnly = useIsReadOnly();
@@ -61,6 +64,7 @@ export function CrewView({
           <ProgressBar label={seatsText} value={appUsers.length} maximum={MAX_APP_USER_COUNT} />
           <Text variant="supporting">{seatsText}</Text>
         </Card>
+        <OpenInvites {...inviteProps} />
         <Section title={t('appUsers')}>
           <RowGroup>
             {appUsers.map(person => (
@@ -69,6 +73,7 @@ export function CrewView({
                 leading={<Avatar person={person} size={44} />}
                 title={person.displayName}
                 subtitle={t(person.role === 'owner' ? 'roles.owner' : 'roles.member')}
+                onPress={person.role === 'owner' ? undefined : () => onSelectPerson(person)}
               />
             ))}
           </RowGroup>
@@ -84,7 +89,7 @@ export function CrewView({
                   subtitle={t('caredForBy', {
                     carerName: crew.find(carer => carer.id === person.carerId)?.displayName,
                   })}
-                  onPress={isReadOnly ? undefined : () => onEditManagedPerson(person.id)}
+                  onPress={() => onSelectPerson(person)}
                 />
               ))}
               {!isReadOnly && (
@@ -93,7 +98,7 @@ export function CrewView({
                   title={t('addManagedPerson')}
                   titleColor="primary"
                   trailing={null}
-                  onPress={onEditManagedPerson}
+                  onPress={onAddManagedPerson}
                 />
               )}
             </RowGroup>

@@ -5,11 +5,14 @@ import { MoreView } from './MoreScreen.view';
 export default {
   title: 'More/More',
   component: MoreView,
-  args: { householdName: 'The Taylors', isOwner: true, onOpen: ignoreEvent },
+  args: { householdName: 'The Taylors', isOwner: true, hasEmail: true, onOpen: ignoreEvent },
   parameters: { tab: 'More' },
 } satisfies Meta<typeof MoreView>;
 
 type Story = StoryObj<typeof MoreView>;
 
 export const Owner: Story = {};
-export const TravellingMember: Story = { args: { isOwner: false }, parameters: { mode: 'travel' } };
+export const TravellingMember: Story = {
+  args: { isOwner: false, hasEmail: false },
+  parameters: { mode: 'travel' },
+};

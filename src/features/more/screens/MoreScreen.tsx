@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/types';
-import { useActor, useHousehold } from '../../../sync/hooks';
+import { useActor, useCurrentPerson, useHousehold } from '../../../sync/hooks';
 import { MoreView } from './MoreScreen.view';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
@@ -8,6 +8,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
     <MoreView
       householdName={useHousehold().name}
       isOwner={useActor().role === 'owner'}
+      hasEmail={useCurrentPerson().hasEmail}
       onOpen={routeName => navigation.push(routeName)}
     />
   );

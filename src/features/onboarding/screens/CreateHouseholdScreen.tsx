@@ -13,11 +13,8 @@ export function CreateHouseholdScreen({
 
   async function createHousehold(values: HouseholdValues): Promise<void> {
     const body = { ...values, country: 'AU', timezone: REGION_TIMEZONES[values.region] };
-    const { personId } = await sessionManager
-      .getApi()
-      .sendRequest<{ personId: string }>({ method: 'POST', path: '/households', body });
     usePreferences.setState({ mode: 'home' });
-    await sessionManager.assignPerson(personId);
+    await sessionManager.enterHousehold({ method: 'POST', path: '/households', body });
   }
 
   return (

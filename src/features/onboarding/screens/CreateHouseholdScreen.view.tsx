@@ -1,21 +1,20 @@
-import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { createHouseholdInputSchema } from '../../../../domain/accounts/inputs';
-import { REGIONS, regionSchema } from '../../../../domain/crew/rows';
+import { regionSchema } from '../../../../domain/crew/rows';
 import {
   Button,
   FormScreen,
   FormTextField,
   RowGroup,
   Section,
-  SelectRow,
   useFormSubmission,
   useValidatedForm,
 } from '../../../components';
 import { FormIntroduction } from '../components/FormIntroduction';
+import { RegionRow } from '../components/RegionRow';
 
 const formSchema = createHouseholdInputSchema
   .pick({ name: true, displayName: true })
@@ -36,7 +35,7 @@ export function CreateHouseholdView({
   const { t } = useTranslation(['onboarding', 'common']);
   const form = useValidatedForm(formSchema, { displayName: '', name: '', region: null });
   const submission = useFormSubmission(form, { onSubmit });
-  const regionOptions = REGIONS.map(region => ({ value: region, label: t(`regions.${region}`) }));
+
   return (
     <FormScreen
       title={t('household.title')}
@@ -65,11 +64,7 @@ export function CreateHouseholdView({
           control={form.control}
           name="region"
           render={({ field, fieldState }) => (
-            <SelectRow
-              icon={faLocationDot}
-              label={t('household.region')}
-              placeholder={t('household.regionPlaceholder')}
-              options={regionOptions}
+            <RegionRow
               value={field.value}
               error={fieldState.error?.message}
               onChange={field.onChange}

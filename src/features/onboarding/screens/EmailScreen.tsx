@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/types';
 import { useSessionManager } from '../../../session/sessionContexts';
 import { requestEmailCode } from '../requestEmailCode';
 import { EmailView } from './EmailScreen.view';
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement {
+  const { t } = useTranslation('onboarding');
   const sessionManager = useSessionManager();
 
   async function sendCode(email: string): Promise<void> {
@@ -12,5 +14,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement 
     navigation.navigate('Code', { email });
   }
 
-  return <EmailView onSubmit={sendCode} />;
+  return (
+    <EmailView title={t('email.title')} description={t('email.description')} onSubmit={sendCode} />
+  );
 }

@@ -10,26 +10,24 @@ import {
 } from '../../../components';
 import { FormIntroduction } from '../components/FormIntroduction';
 
-export function EmailView({
-  onSubmit,
-}: {
+interface EmailViewProps {
+  title: string;
+  description: string;
   onSubmit: (email: string) => Promise<void>;
-}): ReactElement {
+}
+
+export function EmailView({ title, description, onSubmit }: EmailViewProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const form = useValidatedForm(requestCodeInputSchema, { email: '' });
   const submission = useFormSubmission(form, { onSubmit: ({ email }) => onSubmit(email) });
   return (
     <FormScreen
-      title={t('email.title')}
+      title={title}
       submission={submission}
       submitLabel={t('email.submit')}
       isDiscardedSilently
     >
-      <FormIntroduction
-        icon={faEnvelope}
-        heading={t('email.heading')}
-        description={t('email.description')}
-      />
+      <FormIntroduction icon={faEnvelope} heading={t('email.heading')} description={description} />
       <FormTextField
         control={form.control}
         name="email"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SessionCredentials } from '../../../../domain/accounts/inputs';
+
 import { useServices } from '../../../services/ServicesContext';
 import { useSessionManager } from '../../../session/sessionContexts';
 import { usePreferences } from '../../../store/preferences';
@@ -11,11 +11,8 @@ export function JoinScreen(): ReactElement {
 
   async function joinHousehold(values: JoinValues): Promise<void> {
     const body = { ...values, deviceName: deviceInfo.name };
-    const credentials = await sessionManager
-      .getApi()
-      .sendRequest<SessionCredentials>({ method: 'POST', path: '/join', body });
     usePreferences.setState({ mode: 'home' });
-    await sessionManager.signIn(credentials);
+    await sessionManager.enterHousehold({ method: 'POST', path: '/join', body });
   }
 
   return <JoinView onSubmit={joinHousehold} />;

@@ -15,7 +15,7 @@ export default {
     errorMessage: null,
     onAction: ignoreEvent,
     onRetry: ignoreEvent,
-    onSignOut: ignoreEvent,
+    onOpen: ignoreEvent,
   },
 } satisfies Meta<typeof PaywallView>;
 

@@ -7,7 +7,7 @@ import { describeError } from '../../../i18n/errorMessages';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { usePersonSession } from '../../../session/sessionContexts';
-import { useSignOut } from '../../../session/useSignOut';
+
 import { useActor, useHousehold, useRow } from '../../../sync/hooks';
 import { ActivationCodeSheet } from '../components/ActivationCodeSheet';
 import { usePurchase } from '../hooks/usePurchase';
@@ -17,12 +17,17 @@ interface CodePrompt {
   resolve: (code: string | null) => void;
 }
 
-function OwnerPaywall({ onActivated }: { onActivated: () => void }): ReactElement {
+interface OwnerPaywallProps {
+  onActivated: () => void;
+  onOpen: (routeName: 'SwitchHousehold' | 'Settings') => void;
+}
+
+function OwnerPaywall({ onActivated, onOpen }: OwnerPaywallProps): ReactElement {
   const { billing } = useServices();
   const { api } = usePersonSession();
   const { subscriptionStatus, timezone } = useActor();
   const { subscriptionExpiresAt } = useHousehold();
-  const signOut = useSignOut();
+
   const [codePrompt, setCodePrompt] = useState<CodePrompt | null>(null);
   const planQuery = useQuery({ queryKey: ['plan'], queryFn: () => billing.getPlan(api) });
   const purchase = usePurchase(
@@ -48,7 +53,7 @@ function OwnerPaywall({ onActivated }: { onActivated: () => void }): ReactElemen
         onRetry={() =>
           purchase.isError ? purchase.mutate(purchase.variables) : void planQuery.refetch()
         }
-        onSignOut={signOut}
+        onOpen={onOpen}
       />
       <ActivationCodeSheet isOpen={codePrompt !== null} onAnswer={answerCodePrompt} />
     </>
@@ -73,5 +78,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       <AskOwnerView ownerName={owner?.displayName ?? ''} onClose={() => navigation.goBack()} />
     );
   }
-  return <OwnerPaywall onActivated={leavePaywall} />;
+  return (
+    <OwnerPaywall onActivated={leavePaywall} onOpen={routeName => navigation.navigate(routeName)} />
+  );
 }

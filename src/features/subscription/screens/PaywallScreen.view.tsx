@@ -38,7 +38,7 @@ interface PaywallViewProps {
   errorMessage: string | null;
   onAction: (action: PurchaseAction) => void;
   onRetry: () => void;
-  onSignOut: () => void;
+  onOpen: (routeName: 'SwitchHousehold' | 'Settings') => void;
 }
 
 export function PaywallView({
@@ -49,7 +49,7 @@ export function PaywallView({
   errorMessage,
   onAction,
   onRetry,
-  onSignOut,
+  onOpen,
 }: PaywallViewProps): ReactElement {
   const { t } = useTranslation(['subscription', 'common']);
   const footer =
@@ -93,7 +93,14 @@ export function PaywallView({
             onPress={() => onAction('restore')}
           />
           {status === 'none' && (
-            <Button variant="plain" label={t('common:signOut.action')} onPress={onSignOut} />
+            <>
+              <Button
+                variant="plain"
+                label={t('joinInstead')}
+                onPress={() => onOpen('SwitchHousehold')}
+              />
+              <Button variant="plain" label={t('settings')} onPress={() => onOpen('Settings')} />
+            </>
           )}
         </View>
       </ScrollContent>
