@@ -9,13 +9,13 @@ it('formats the itinerary with booking details and unbooked nights, without cost
     'Flinders Ranges',
     '15 – 22 January · Caravan',
     '',
-    'Fri 15 Jan · 3 nights',
+    'Fri 15 Jan · 3\u00a0nights',
     'Wilpena Pound',
     'Wilpena Road, Flinders Ranges SA',
     'Phone: (08) 5550 0142',
     'Booking: WP-20417',
     '',
-    'Mon 18 Jan · 4 nights',
+    'Mon 18 Jan · 4\u00a0nights',
     'Nothing booked',
   ]);
 });

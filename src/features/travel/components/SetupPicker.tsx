@@ -35,7 +35,7 @@ export function SetupPicker({
             aria-label={name}
             aria-checked={isSelected}
             onPress={() => onPress(setupType)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[styles.cell, styles.tile, isSelected && styles.selectedTile]}
           >
             <SetupScene setupType={setupType} style={styles.scene} />
             <View style={styles.caption}>
@@ -52,16 +52,20 @@ export function SetupPicker({
           </FlatTouchable>
         );
       })}
+      {/* Keeps a tile that is alone in the last row from stretching across it. */}
+      <View style={styles.cell} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
-  tile: {
+  cell: {
     flexGrow: 1,
     // A third of the row, less the gaps.
     minWidth: '31.5%',
+  },
+  tile: {
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: colors.divider,

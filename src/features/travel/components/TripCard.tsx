@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Person } from '../../../../domain/crew/rows';
 import type { Trip } from '../../../../domain/travel/rows';
@@ -38,7 +37,6 @@ export function TripCard({
   onPress,
 }: TripCardProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation('travel');
   const timingText = formatTripTiming(trip, today);
   const detailsText = formatTripDetails(trip, today);
   const stageText = formatNumberedStage(trip.stage);
