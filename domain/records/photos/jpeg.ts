@@ -5,6 +5,7 @@ export const JPEG_SIGNATURE = '\xff\xd8\xff';
 
 const MARKER_PREFIX = 0xff;
 const MARKERS = {
+  firstAssigned: 0xc0,
   firstRestart: 0xd0,
   lastRestart: 0xd7,
   endOfImage: 0xd9,
@@ -52,6 +53,9 @@ export function removeJpegMetadata(bytes: Uint8Array): Uint8Array {
   let offset = findMarkerOffset(bytes, MARKER_BYTE_COUNT);
   while (parts.length < MAX_SEGMENT_COUNT) {
     const marker = view.getUint8(offset + 1);
+    if (marker < MARKERS.firstAssigned) {
+      throw new RangeError(`the marker (${marker}) at offset ${offset} is reserved`);
+    }
     if (marker === MARKERS.endOfImage) {
       if (!hasScan) {
         throw new RangeError('the image has no scan');

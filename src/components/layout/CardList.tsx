@@ -5,6 +5,7 @@ import { createThemedStyles, radius, spacing } from '../../theme';
 import { Divider } from '../ui/Card';
 import { SectionTitle } from '../ui/Section';
 import { KeyboardScrollView } from './KeyboardScrollView';
+import { ListCell } from './ListCell';
 import { BottomClearanceContext } from './Screen';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -86,6 +87,7 @@ export function CardList<Item>({
     <FlashList
       data={entries}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.type}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}

@@ -60,6 +60,7 @@ it.each(['eXIf', 'iTXt', 'tEXt', 'zTXt'])('removes the %s chunk from a PNG', typ
 it.each([
   ['an empty file', 'photo_damaged', Buffer.alloc(0)],
   ['a JPEG without a scan', 'photo_damaged', Buffer.from('ffd8ffd9', 'hex')],
+  ['a JPEG with a reserved marker', 'photo_damaged', addJpegSegment(0x9f, Buffer.alloc(4))],
   ['HEIC', 'photo_type_unsupported', HEIC_HEADER],
   ['a PDF', 'photo_type_unsupported', Buffer.from('%PDF-1.7')],
   ['an SVG', 'photo_type_unsupported', Buffer.from('<svg/>')],
