@@ -52,7 +52,11 @@ export class TestPhone {
       httpClient,
       keyValueStorage: this.storage,
       secureStorage: this.storage,
-      sharing: { shareContent: async () => {}, deleteSharedFiles: async () => {} },
+      sharing: {
+        shareContent: async () => {},
+        shareDownload: async () => {},
+        deleteSharedFiles: async () => {},
+      },
     };
     this.sessionManager = new SessionManager(this.services);
   }

@@ -2,30 +2,30 @@
 
 -- Moves what belongs to one person, and ends their shares in both directions. The caller has
 -- locked both households.
-create function move_private_rows(moved_person_id uuid, source_id uuid, target_id uuid) returns void
+create function move_private_rows(moved_person_id uuid, from_household_id uuid, to_household_id uuid) returns void
 language plpgsql as $$
 begin
-  update records set household_id = target_id
-  where household_id = source_id and owner_id = moved_person_id;
+  update records set household_id = to_household_id
+  where household_id = from_household_id and owner_id = moved_person_id;
   update records set shared_with = array_remove(shared_with, moved_person_id)
-  where household_id = source_id and moved_person_id = any(shared_with);
+  where household_id = from_household_id and moved_person_id = any(shared_with);
 
-  delete from notifications where household_id = source_id and recipient_id = moved_person_id;
+  delete from notifications where household_id = from_household_id and recipient_id = moved_person_id;
 end $$;
 
 -- Adds the account's person to a household. Their row in the previous one stays, so that its
 -- history keeps their name.
-create function move_account(account accounts, target_id uuid, new_role text, new_display_name text)
+create function move_account(account accounts, to_household_id uuid, new_role text, new_display_name text)
 returns void
 language plpgsql as $$
 begin
   insert into persons (household_id, id, role, display_name, auth_user_id, has_email, color_index)
-  select target_id, account.person_id, new_role, new_display_name, account.id, account.email is not null, count(*)
-  from persons where household_id = target_id
+  select to_household_id, account.person_id, new_role, new_display_name, account.id, account.email is not null, count(*)
+  from persons where household_id = to_household_id
   on conflict (household_id, id) do update set
     role = excluded.role, display_name = excluded.display_name, auth_user_id = excluded.auth_user_id,
     has_email = excluded.has_email, removed_at = null;
-  update accounts set household_id = target_id where id = account.id;
+  update accounts set household_id = to_household_id where id = account.id;
   if account.household_id is null then
     return;
   end if;
@@ -34,8 +34,8 @@ begin
     select quiet_start, quiet_end, allow_important, timezone from persons
     where household_id = account.household_id and id = account.person_id
   )
-  where household_id = target_id and id = account.person_id;
-  perform move_private_rows(account.person_id, account.household_id, target_id);
+  where household_id = to_household_id and id = account.person_id;
+  perform move_private_rows(account.person_id, account.household_id, to_household_id);
   update persons set removed_at = get_request_time(), auth_user_id = null, push_token = null, timezone = null
   where household_id = account.household_id and id = account.person_id;
 end $$;
