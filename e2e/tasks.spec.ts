@@ -68,7 +68,7 @@ test('a task in turns, made offline with the repeat editor, reaches the other ph
   await chooseOption(phone, 'Take turns');
   await tapButton(phone, 'Every Monday');
   await tapButton(phone, 'More: Weeks apart');
-  await phone.getByRole('checkbox', { name: 'Wed' }).click();
+  await phone.getByRole('checkbox', { name: 'Wednesday', exact: true }).click();
   await chooseOption(phone, 'On a date');
   await pickDateOrTime(phone, 'Last day', '2027-06-30');
   await tapButton(phone, 'Done');

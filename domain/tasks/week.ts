@@ -2,7 +2,7 @@ import { isAwayOn } from '../absences/cover';
 import type { Absence } from '../absences/rows';
 import { compareStrings, groupBy } from '../core/lists';
 import type { Table, Tables } from '../core/tables';
-import { addDays, listDates } from '../dates/calendarDates';
+import { addDays, getLaterDate, listDates } from '../dates/calendarDates';
 import type { Task, TaskOccurrence } from './rows';
 
 type WeekTables = Pick<Tables, 'tasks' | 'taskOccurrences' | 'absences'>;
@@ -59,6 +59,7 @@ function getTaskRanks(tasks: Table<'tasks'>): Map<string, number> {
 function buildItems(
   tables: WeekTables,
   groups: Iterable<TaskOccurrence[]>,
+  today: string,
   personId: string | null,
 ): WeekItem[] {
   const absences = [...tables.absences.values()];
@@ -72,8 +73,9 @@ function buildItems(
     const [occurrence] = occurrences;
     const task = occurrence && tables.tasks.get(occurrence.taskId);
     if (task && (personId === null || occurrences.some(row => row.assigneeId === personId))) {
+      const earliestDate = getLaterDate(occurrence.dueDate, today);
       const isCoverNeeded = occurrences.every(
-        row => row.status === 'pending' && isAwayOn(absences, row.assigneeId, row.dueDate),
+        row => row.status === 'pending' && isAwayOn(absences, row.assigneeId, earliestDate),
       );
       items.push({ task, occurrence, occurrences, isCoverNeeded });
     }
@@ -123,11 +125,11 @@ export function buildWeek(tables: WeekTables, today: string, personId: string | 
   );
   const weekGroups = groupBy(weekRows, getItemKey);
   const itemsByDate = groupBy(
-    buildItems(tables, weekGroups.values(), personId),
+    buildItems(tables, weekGroups.values(), today, personId),
     item => item.occurrence.dueDate,
   );
   return {
-    overdueItems: buildItems(tables, overdueGroups, personId),
+    overdueItems: buildItems(tables, overdueGroups, today, personId),
     days: listDates(today, endDate).map(date => ({ date, items: itemsByDate.get(date) ?? [] })),
     absences: [...tables.absences.values()]
       .filter(({ from, to }) => from <= endDate && to >= today)

@@ -134,6 +134,18 @@ it('needs no cover for a task that someone at home shares', async () => {
   expect(listUncoveredDates()).toEqual([]);
 });
 
+it('needs no cover for an overdue task once its assignee is back', async () => {
+  await household.createTask({
+    kind: 'oneoff',
+    rrule: null,
+    startDate: WEDNESDAY,
+    assigneeIds: [JO.id],
+  });
+  await createAbsence({ defaultCoverPersonId: null });
+  const { overdueItems } = buildWeek(household.store.getTables(), '2027-01-15', null);
+  expect(overdueItems).toMatchObject([{ isCoverNeeded: false }]);
+});
+
 it("refuses a Member who is not the absent person's carer", async () => {
   await expect(createAbsence({ personId: LEO.id }, { person: MIA })).rejects.toMatchObject({
     status: 403,

@@ -16,10 +16,11 @@ import { Chip, ChipGroup } from '../ui/Chip';
 import { Row } from '../ui/Row';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
-import { MonthlyDayPicker, WeekdayPicker } from './DayPickers';
 import { describeNextDates, describeRecurrence } from './describeRecurrence';
+import { MonthlyDayPicker } from './MonthlyDayPicker';
 import { NumberStepper } from './NumberStepper';
 import { buildFormValues, recurrenceFormSchema, type RecurrenceFormValues } from './recurrenceForm';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly', 'none'] as const;
 const END_TYPES = ['never', 'onDate', 'afterCount'] as const;

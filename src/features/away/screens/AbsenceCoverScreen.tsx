@@ -4,7 +4,7 @@ import {
   listAffectedOccurrences,
 } from '../../../../domain/absences/affectedOccurrences';
 import type { CoverPlan } from '../../../../domain/absences/rows';
-import { pickChangedFields } from '../../../../domain/core/changedFields';
+import { hasFields, pickChangedFields } from '../../../../domain/core/changedFields';
 import { createId } from '../../../../domain/core/ids';
 import { MissingScreen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
@@ -37,12 +37,13 @@ export function AbsenceCoverScreen({
   const [initialPlan] = useState(() => buildCoverPlan(absence, period, affectedOccurrences));
 
   async function saveAbsence(plan: CoverPlan): Promise<void> {
-    const values = { ...period, ...plan };
     if (absence) {
-      const changes = pickChangedFields({ ...absence, ...initialPlan }, values);
-      await mutate('updateAbsence', { id: absence.id, ...changes });
+      // A changed plan is sent whole, so that it also replaces cover chosen on single occurrences.
+      const planChanges = hasFields(pickChangedFields(initialPlan, plan)) ? plan : {};
+      const dateChanges = pickChangedFields(absence, period);
+      await mutate('updateAbsence', { id: absence.id, ...dateChanges, ...planChanges });
     } else {
-      await mutate('createAbsence', { id: createId(), ...values });
+      await mutate('createAbsence', { id: createId(), ...period, ...plan });
     }
     // Closes both steps.
     navigation.pop(2);

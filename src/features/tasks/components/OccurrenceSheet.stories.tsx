@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { CREW, ignoreEvent, TODAY } from '../../../../dev/storybook/fixtures';
-import { BINS_TASK, buildTaskTables } from '../../../../dev/storybook/taskFixtures';
+import { BINS_TASK, buildTaskTables, TASKS } from '../../../../dev/storybook/taskFixtures';
 import { buildWeek } from '../../../../domain/tasks/week';
 import { OccurrenceSheet } from './OccurrenceSheet';
 
@@ -24,3 +24,6 @@ type Story = StoryObj<typeof OccurrenceSheet>;
 
 export const Editable: Story = {};
 export const NotEditable: Story = { args: { canEditTask: false } };
+export const Done: Story = {
+  args: { item: buildWeek(buildTaskTables(TASKS), TODAY, null).days[0]?.items[0] },
+};

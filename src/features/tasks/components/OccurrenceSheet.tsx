@@ -32,7 +32,7 @@ function OccurrenceActions({
 }: OccurrenceActionsProps): ReactElement {
   const { t } = useTranslation('tasks');
   const { task, occurrence, occurrences } = item;
-  const isSkipped = occurrence.status === 'skipped';
+  const { status } = occurrence;
   const isRepeating = task.rrule !== null;
   const isTakenOver = occurrence.isShared && occurrences.some(row => row.reassignedToId !== null);
 
@@ -43,7 +43,7 @@ function OccurrenceActions({
 
   return (
     <>
-      {crew.length > 1 && (
+      {status !== 'done' && crew.length > 1 && (
         <PersonPicker
           isSingleChoice
           label={t('occurrence.give')}
@@ -53,7 +53,7 @@ function OccurrenceActions({
         />
       )}
       <RowGroup>
-        {isTakenOver && (
+        {status === 'pending' && isTakenOver && (
           <Row
             icon={faRotateLeft}
             title={t('occurrence.shareAgain')}
@@ -62,11 +62,11 @@ function OccurrenceActions({
           />
         )}
         <Row
-          icon={isSkipped ? faRotateLeft : faForwardStep}
-          title={t(isSkipped ? 'occurrence.restore' : 'occurrence.skip')}
+          icon={status === 'pending' ? faForwardStep : faRotateLeft}
+          title={t(`occurrence.statusActions.${status}`)}
           subtitle={isRepeating ? t('occurrence.onlyThisDate') : null}
           trailing={null}
-          onPress={() => runAndClose(() => (isSkipped ? onRestore(item) : onSkip(item)))}
+          onPress={() => runAndClose(() => (status === 'pending' ? onSkip(item) : onRestore(item)))}
         />
         {canEditTask && (
           <Row

@@ -8,7 +8,6 @@ import { areWeekItemsEqual, type WeekItem } from '../../../../domain/tasks/week'
 import { ChecklistRow, type BadgeProps } from '../../../components';
 import {
   formatInstantTime,
-  formatRelativeDay,
   formatShortDate,
   formatTime,
   formatWeekday,
@@ -62,14 +61,18 @@ export const WeekItemRow = memo(function WeekItemRow({
       occurrences.flatMap(row => row.coverForId ?? []),
       persons,
     );
-    const dueText = isOverdue
-      ? (formatRelativeDay(dueDate, today) ?? formatShortDate(dueDate, today))
-      : task.reminderTime && formatTime(task.reminderTime);
+    const timeText = task.reminderTime && formatTime(task.reminderTime);
     const coverText = coveredNames && t('week.coveringFor', { names: coveredNames });
-    return joinDetails(dueText, coverText) || describeFrequency(task);
+    return isOverdue ? coverText : joinDetails(timeText, coverText) || describeFrequency(task);
   }
 
   const badges: BadgeProps[] = [];
+  if (isOverdue) {
+    badges.push({
+      label: t('week.wasDue', { date: formatShortDate(dueDate, today) }),
+      tone: 'danger',
+    });
+  }
   if (item.isCoverNeeded) {
     badges.push({ label: t('week.needsCover'), tone: 'danger', icon: faUserClock });
   }

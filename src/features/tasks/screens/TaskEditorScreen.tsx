@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { hasFields } from '../../../../domain/core/changedFields';
 import { createId } from '../../../../domain/core/ids';
 import { getLaterDate } from '../../../../domain/dates/calendarDates';
 import type { Task } from '../../../../domain/tasks/rows';
@@ -17,7 +16,7 @@ import {
 import {
   buildNewTaskValues,
   buildStoredTaskValues,
-  pickTaskChanges,
+  listTaskEdits,
   type TaskFormValues,
 } from '../taskForm';
 import { TaskEditorView } from './TaskEditorScreen.view';
@@ -54,18 +53,9 @@ function StoredTaskEditor({ navigation, task }: EditorProps & { task: Task }): R
   const initialValues = buildStoredTaskValues(version, shownDate > today ? shownDate : null);
   const { id } = version;
 
-  async function saveChanges({ effectiveDate, ...values }: TaskFormValues): Promise<void> {
-    // Bringing a saved change forward also changes the version that it now replaces.
-    const isBroughtForward = (effectiveDate ?? today) < shownDate;
-    const replacedValues = buildStoredTaskValues(
-      getVersionOn(versions, effectiveDate ?? today),
-      null,
-    );
-    const changedFields = {
-      ...(isBroughtForward ? pickTaskChanges(replacedValues, values) : {}),
-      ...pickTaskChanges(initialValues, values),
-    };
-    if (hasFields(changedFields)) {
+  async function saveChanges(values: TaskFormValues): Promise<void> {
+    const edits = listTaskEdits(versions, initialValues.effectiveDate, values, today);
+    for (const { effectiveDate, changedFields } of edits) {
       await (effectiveDate === null
         ? mutate('updateTask', { id, ...changedFields })
         : mutate('changeTaskFromDate', {

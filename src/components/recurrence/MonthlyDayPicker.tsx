@@ -1,4 +1,3 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, getDayOfMonth, getMonthStart } from '../../../domain/dates/calendarDates';
@@ -6,46 +5,10 @@ import {
   buildRecurrenceRule,
   type RecurrencePattern,
 } from '../../../domain/recurrence/recurrenceRule';
-import { FieldError } from '../forms/FieldError';
 import { OptionList } from '../modals/OptionSheet';
-import { Chip, ChipGroup } from '../ui/Chip';
 import { describeMonthlyDay } from './describeRecurrence';
 
 type MonthlyMode = RecurrencePattern['monthlyMode'];
-
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-interface WeekdayPickerProps {
-  weekdays: number[];
-  error?: string;
-  onChange: (weekdays: number[]) => void;
-}
-
-export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps): ReactElement {
-  const { t } = useTranslation('recurrence');
-
-  function toggleWeekday(weekday: number): void {
-    const otherWeekdays = weekdays.filter(candidate => candidate !== weekday);
-    onChange(weekdays.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday]);
-  }
-
-  return (
-    <>
-      <ChipGroup label={t('weekdays')}>
-        {ISO_WEEKDAYS.map(weekday => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            label={moment.weekdaysShort(weekday % 7)}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </ChipGroup>
-      <FieldError message={error} />
-    </>
-  );
-}
 
 /** The modes under which `startDate` is itself a date of the rule. */
 function listMonthlyModes(startDate: string): MonthlyMode[] {
