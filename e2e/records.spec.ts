@@ -104,7 +104,7 @@ test("ticking a new medication's time logs who and when", async () => {
 test('an emergency contact is called from the list', async () => {
   await openMenuRow(phone, 'Health');
   await openTab(phone, 'Contacts');
-  await tapButton(phone, 'Add emergency contact');
+  await tapButton(phone, 'Add contact');
   await fillField(phone, 'Name', 'Margaret');
   await fillField(phone, 'Phone number', '0491 570 156');
   await tapButton(phone, 'Save contact');

@@ -8,7 +8,7 @@ import type { Photo } from '../../../domain/records/photos/photo';
 import { audienceSchema, recordContentFields, type RecordRow } from '../../../domain/records/rows';
 import type { VisiblePhoto } from '../../sync/photos/photoState';
 
-export interface DraftPhoto extends VisiblePhoto {
+interface DraftPhoto extends VisiblePhoto {
   /** A function, because the form clones and compares every plain value on each change. */
   getPhoto: () => Photo;
 }

@@ -2,7 +2,7 @@ import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_ATTACHMENT_COUNT } from '../../../../domain/records/attachments';
 import type { Photo } from '../../../../domain/records/photos/photo';
 import {
@@ -59,6 +59,8 @@ export function PhotoSection({
 }: PhotoSectionProps): ReactElement | null {
   const { t } = useTranslation(['records', 'common']);
   const photoCount = photos.length;
+  // With larger text, a badge needs a wider thumbnail.
+  const cellWidth = useWindowDimensions().fontScale > 1.2 ? '50%' : '33.33%';
   const { pickPhotos, activeSource, errorCodes } = usePhotoPicker(photoCount, onAdd);
   if (photoCount === 0 && !canAdd) {
     return null;
@@ -83,7 +85,7 @@ export function PhotoSection({
       {photoCount > 0 && (
         <View style={styles.grid}>
           {photos.map((photo, index) => (
-            <View key={photo.id} style={styles.cell}>
+            <View key={photo.id} style={[styles.cell, { width: cellWidth }]}>
               <PhotoThumbnail
                 uri={photo.uri}
                 label={t('photos.position', { position: index + 1, photoCount })}
@@ -119,5 +121,5 @@ export function PhotoSection({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '33.33%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
 });
