@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   days: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
     rowGap: spacing.s,
   },
   day: {
