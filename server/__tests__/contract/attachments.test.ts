@@ -45,6 +45,15 @@ describe.each(STORAGE_KINDS)('a photo on a record shared with one Member, on %s'
     });
   });
 
+  it('returns 200 only to the author after the author is removed', async () => {
+    await owner.sendRequest('POST', `/persons/${author.personId}/remove`, {
+      successorId: owner.personId,
+    });
+    expect(await Promise.all([author, recipient, owner].map(getDownloadStatus))).toEqual([
+      200, 404, 404,
+    ]);
+  });
+
   it('returns 404 after its deletion', async () => {
     await author.mutate('deleteAttachment', { id: recordId, attachmentId });
     expect(await getDownloadStatus(author)).toBe(404);

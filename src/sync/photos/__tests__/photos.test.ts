@@ -104,6 +104,8 @@ describe('an upload in progress', () => {
     await waitUntil(() => resumeUpload !== undefined);
   });
 
+  afterEach(() => resumeUpload());
+
   async function refuseUpload() {
     await setSubscription(owner, 'expired');
     resumeUpload();
