@@ -34,14 +34,17 @@ export async function queryAsAdministrator<Row extends object>(
 }
 
 /** Copies the migrated database that `createTemplateDatabase` made for this run. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+export async function createTestDatabase({
+  isEmpty = false,
+}: { isEmpty?: boolean } = {}): Promise<TestDatabase> {
   if (process.env.TEMPLATE_DATABASE_URL === undefined) {
     throw new Error('createTemplateDatabase must run before createTestDatabase');
   }
   const url = new URL(process.env.TEMPLATE_DATABASE_URL);
   const name = createRandomName();
+  const templateName = isEmpty ? 'template0' : url.pathname.slice(1);
   await queryAsAdministrator(
-    `create database ${name} template ${url.pathname.slice(1)} owner ${url.username}`,
+    `create database ${name} template ${templateName} owner ${url.username}`,
   );
   url.pathname = name;
   return {

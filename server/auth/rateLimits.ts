@@ -6,6 +6,7 @@ const MINUTE_MS = 60_000;
 
 // Mobile carriers put many customers behind one address, so limits per address are the loosest.
 const RATE_LIMITS = {
+  requestBatchesPerSession: { maxCount: 500, windowMs: 60 * MINUTE_MS },
   codesPerEmail: { maxCount: 5, windowMs: 15 * MINUTE_MS },
   dailyCodesPerEmail: { maxCount: 20, windowMs: 24 * 60 * MINUTE_MS },
   codesPerAddress: { maxCount: 300, windowMs: 15 * MINUTE_MS },

@@ -29,6 +29,7 @@ export class ApiRequest {
   readonly message: IncomingMessage;
   readonly pathParameters: Record<string, string>;
   readonly now: Date;
+  readonly tokenHash: string | null;
   private readonly queryString: string;
 
   constructor(
@@ -41,6 +42,8 @@ export class ApiRequest {
     this.pathParameters = pathParameters;
     this.queryString = queryString;
     this.now = now;
+    const token = this.getToken();
+    this.tokenHash = token && calculateHash(token);
   }
 
   getHeader(name: string): string | undefined {
@@ -53,11 +56,10 @@ export class ApiRequest {
 
   /** Throws 401 without a bearer token. The storage checks that the token has a session. */
   getCaller(): Caller {
-    const token = this.getToken();
-    if (token === null) {
+    if (this.tokenHash === null) {
       throw createUnauthenticatedError();
     }
-    return { tokenHash: calculateHash(token), now: this.now };
+    return { tokenHash: this.tokenHash, now: this.now };
   }
 
   /** A client can forge every `X-Forwarded-For` entry except those that trusted proxies appended. */

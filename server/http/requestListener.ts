@@ -1,5 +1,6 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import { RequestError } from '../../domain/core/errors';
+import { createSessionRequestLimit } from '../auth/sessionRequestLimit';
 import type { ServerDependencies } from '../dependencies';
 import { describeErrorForLog } from '../logging';
 import { ApiRequest } from './ApiRequest';
@@ -14,10 +15,11 @@ function toRequestError(error: unknown): RequestError {
 
 export function createRequestListener(
   routes: Route[],
-  { clock, logger }: ServerDependencies,
+  { storage, clock, logger }: ServerDependencies,
   shutdownSignal: AbortSignal,
 ): RequestListener {
   const findRoute = createRouter(routes);
+  const countSessionRequest = createSessionRequestLimit({ storage, clock });
 
   async function handleRequest(message: IncomingMessage, response: ServerResponse): Promise<void> {
     const startTime = performance.now();
@@ -32,10 +34,11 @@ export function createRequestListener(
       if (match === null) {
         throw new RequestError(404, 'route_not_found', `no route matches ${method} ${path}`);
       }
-      body =
-        (await match.route.handle(
-          new ApiRequest(message, match.pathParameters, queryString, clock.getNow()),
-        )) ?? {};
+      const request = new ApiRequest(message, match.pathParameters, queryString, clock.getNow());
+      if (request.tokenHash !== null) {
+        await countSessionRequest(request.tokenHash);
+      }
+      body = (await match.route.handle(request)) ?? {};
     } catch (error) {
       const requestError = toRequestError(error);
       status = requestError.status;

@@ -25,19 +25,18 @@ begin
   on conflict (household_id, id) do update set
     role = excluded.role, display_name = excluded.display_name, auth_user_id = excluded.auth_user_id,
     has_email = excluded.has_email, removed_at = null;
-  update accounts set household_id = to_household_id where id = account.id;
-  if account.household_id is null then
-    return;
-  end if;
 
-  update persons set (quiet_start, quiet_end, allow_important, timezone) = (
-    select quiet_start, quiet_end, allow_important, timezone from persons
-    where household_id = account.household_id and id = account.person_id
-  )
-  where household_id = to_household_id and id = account.person_id;
-  perform move_private_rows(account.person_id, account.household_id, to_household_id);
-  update persons set removed_at = get_request_time(), auth_user_id = null, push_token = null, timezone = null
-  where household_id = account.household_id and id = account.person_id;
+  if account.household_id is not null then
+    update persons set (quiet_start, quiet_end, allow_important, timezone) = (
+      select quiet_start, quiet_end, allow_important, timezone from persons
+      where household_id = account.household_id and id = account.person_id
+    )
+    where household_id = to_household_id and id = account.person_id;
+    perform move_private_rows(account.person_id, account.household_id, to_household_id);
+    update persons set removed_at = get_request_time(), auth_user_id = null, push_token = null, timezone = null
+    where household_id = account.household_id and id = account.person_id;
+  end if;
+  update accounts set household_id = to_household_id where id = account.id;
 end $$;
 
 create function insert_notice(notified_household_id uuid, notified_person_id uuid, notice_kind text, subject_id uuid)

@@ -12,8 +12,8 @@ import { Text } from '../ui/Text';
 
 const SHORT_VISIBILITY_MS = 2_500;
 const LONG_VISIBILITY_MS = 7_000;
-// Keeps the top bar's buttons, Safety among them, reachable.
-const TOP_BAR_CLEARANCE = 68;
+// Keeps the tab bar, the floating button and Save reachable.
+const BOTTOM_CLEARANCE = 148;
 
 export function showToast(message: string, action?: Action): void {
   AccessibilityInfo.announceForAccessibility(message);
@@ -70,7 +70,13 @@ const renderToast = (params: ToastCardProps): ReactElement => <ToastCard {...par
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_BAR_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_CLEARANCE}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
