@@ -70,6 +70,7 @@ export function buildExpense(
     amountCents,
     date,
     sharedWith: [],
+    shareCents: [],
     paidBy: SAM.id,
     createdBy: SAM.id,
   };

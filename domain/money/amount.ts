@@ -61,3 +61,11 @@ export const optionalAmountTextSchema = z
   .string()
   .transform(text => text.trim() || '0')
   .pipe(amountTextSchema);
+
+export function sumCents(amountsCents: readonly number[]): number {
+  return amountsCents.reduce((sum, amountCents) => sum + amountCents, 0);
+}
+
+export function sumAmountCents(rows: readonly { amountCents: number }[]): number {
+  return sumCents(rows.map(row => row.amountCents));
+}

@@ -40,6 +40,7 @@ async function reconcileTransaction(
         category: STAY_CATEGORY,
         date: context.today,
         sharedWith: [],
+        shareCents: [],
         paidBy: context.personId,
         createdBy: context.personId,
       },

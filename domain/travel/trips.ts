@@ -1,5 +1,6 @@
 import { compareStrings } from '../core/lists';
 import type { Actor } from '../core/mutation';
+import { sumAmountCents } from '../money/amount';
 import type { Transaction } from '../money/rows';
 import { TRIP_STAGES, type CheckItem, type PackingItem, type Trip, type TripStage } from './rows';
 
@@ -53,10 +54,6 @@ export function canDeleteTrip(trip: Trip, actor: Actor): boolean {
 
 export function getNextStage(stage: TripStage): TripStage | null {
   return TRIP_STAGES[TRIP_STAGES.indexOf(stage) + 1] ?? null;
-}
-
-export function sumAmountCents(transactions: readonly Transaction[]): number {
-  return transactions.reduce((sum, transaction) => sum + transaction.amountCents, 0);
 }
 
 export function calculateTripTotals(

@@ -10,6 +10,10 @@ begin
   update records set shared_with = array_remove(shared_with, moved_person_id)
   where household_id = from_household_id and moved_person_id = any(shared_with);
 
+  perform move_personal_spending(moved_person_id, from_household_id, to_household_id);
+  update savings_goals set household_id = to_household_id
+  where household_id = from_household_id and owner_id = moved_person_id and scope = 'personal';
+
   delete from notifications where household_id = from_household_id and recipient_id = moved_person_id;
 end $$;
 

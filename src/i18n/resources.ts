@@ -2,6 +2,7 @@ import recurrence from '../components/recurrence/locales/en.json';
 import away from '../features/away/locales/en.json';
 import crew from '../features/crew/locales/en.json';
 import help from '../features/help/locales/en.json';
+import money from '../features/money/locales/en.json';
 import more from '../features/more/locales/en.json';
 import onboarding from '../features/onboarding/locales/en.json';
 import records from '../features/records/locales/en.json';
@@ -22,6 +23,7 @@ export const ENGLISH_RESOURCES = {
   away,
   crew,
   help,
+  money,
   more,
   onboarding,
   records,

@@ -1,10 +1,13 @@
 import type { CollectionName } from '../../../domain/collections';
+import { createId } from '../../../domain/core/ids';
 import {
   deleteMatchingRows,
   type RowChanges,
   type RowFilter,
   type Store,
 } from '../../../domain/core/store';
+import { isSharedCost } from '../../../domain/money/permissions';
+import { getShareCents } from '../../../domain/money/shares';
 
 interface Move {
   personId: string;
@@ -47,8 +50,43 @@ async function moveRecords(move: Move): Promise<void> {
   }
 }
 
+/** Stands in for `move_personal_spending`. */
+async function movePersonalSpending(move: Move): Promise<void> {
+  const { personId, source } = move;
+  const budgetId = {
+    in: await moveRows(move, 'budgets', { ownerId: personId, scope: 'personal' }),
+  };
+  for (const cost of (await source.listRows('transactions', { budgetId })).filter(isSharedCost)) {
+    const amountCents = getShareCents(cost, personId);
+    await source.insertRows('transactions', [
+      { ...cost, id: createId(), amountCents, sharedWith: [], shareCents: [] },
+    ]);
+    await source.updateRow('transactions', cost.id, { budgetId: null });
+  }
+  await moveRows(move, 'budgetLines', { budgetId });
+  await moveRows(move, 'transactions', { budgetId }, { paidBy: personId });
+
+  const unbudgetedRows = await source.listRows('transactions', {
+    createdBy: personId,
+    budgetId: null,
+    tripId: null,
+  });
+  const privateIds = unbudgetedRows.filter(row => !isSharedCost(row)).map(row => row.id);
+  await moveRows(move, 'transactions', { id: { in: privateIds } }, { paidBy: personId });
+}
+
+async function movePersonalGoals(move: Move): Promise<void> {
+  const goalIds = await moveRows(move, 'savingsGoals', {
+    ownerId: move.personId,
+    scope: 'personal',
+  });
+  await moveRows(move, 'savingsContributions', { goalId: { in: goalIds } });
+}
+
 /** Stands in for `move_private_rows`. */
 export async function movePrivateRows(move: Move): Promise<void> {
   await moveRecords(move);
+  await movePersonalSpending(move);
+  await movePersonalGoals(move);
   await deleteMatchingRows(move.source, 'notifications', { recipientId: move.personId });
 }

@@ -1,6 +1,7 @@
 import type { CollectionName, Row } from '../../../domain/collections';
 import type { Actor } from '../../../domain/core/mutation';
 import type { Tables } from '../../../domain/core/tables';
+import { MONEY_READ_RULES } from './moneyReadRules';
 import { RECORD_READ_RULES } from './recordReadRules';
 
 type ReadRule<Name extends CollectionName> = (
@@ -13,6 +14,7 @@ export type ReadRules = { [Name in CollectionName]?: ReadRule<Name> };
 
 /** Stand-ins for the `select` policies. Everyone reads a collection that has no rule. */
 const READ_RULES: ReadRules = {
+  ...MONEY_READ_RULES,
   ...RECORD_READ_RULES,
   invites: (_invite, actor) => actor.role === 'owner',
   notifications: (notification, actor) => notification.recipientId === actor.personId,

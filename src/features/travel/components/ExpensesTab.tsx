@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { compareStrings, groupBy } from '../../../../domain/core/lists';
 import type { Table } from '../../../../domain/core/tables';
 import type { Transaction } from '../../../../domain/money/rows';
-import { sumAmountCents } from '../../../../domain/travel/trips';
+import { sumAmountCents } from '../../../../domain/money/amount';
 import { CardList, EmptyState, Row, type Action, type CardSection } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import {
