@@ -20,6 +20,7 @@ export * from './layout/PageTitle';
 export * from './layout/Screen';
 export * from './layout/screenChrome';
 export * from './layout/ScrollContent';
+export * from './layout/SplitLine';
 export * from './layout/TabBar';
 export * from './layout/TopBar';
 export * from './modals/confirmation';

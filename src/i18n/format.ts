@@ -39,6 +39,16 @@ export function formatRelativeDay(date: string, today: string): string | null {
   }
 }
 
+/** Today, or Mon 11 Jan for a date further off. */
+export function formatDay(date: string, today: string): string {
+  return formatRelativeDay(date, today) ?? formatShortDate(date, today);
+}
+
+/** January 2027 */
+export function formatMonth(date: string): string {
+  return toUtcMoment(date).format('MMMM YYYY');
+}
+
 /** 15 – 22 January, or with `dayFormat` 'dddd D', Friday 15 – Friday 22 January. */
 export function formatDateRange(
   fromDate: string,

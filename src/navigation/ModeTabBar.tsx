@@ -5,6 +5,7 @@ import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faSuitcase } from '@fortawesome/free-solid-svg-icons/faSuitcase';
+import { faWallet } from '@fortawesome/free-solid-svg-icons/faWallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components';
@@ -13,7 +14,12 @@ import { useTheme } from '../theme';
 const MORE_TAB = { name: 'More', icon: faEllipsis } as const;
 
 export const MODE_TABS = {
-  home: [{ name: 'Week', icon: faListCheck }, { name: 'Records', icon: faFolderOpen }, MORE_TAB],
+  home: [
+    { name: 'Week', icon: faListCheck },
+    { name: 'Money', icon: faWallet },
+    { name: 'Records', icon: faFolderOpen },
+    MORE_TAB,
+  ],
   travel: [
     { name: 'Trips', icon: faRoute },
     { name: 'Packing', icon: faSuitcase },

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { awayScreens } from '../features/away';
 import { crewScreens } from '../features/crew';
+import { moneyScreens } from '../features/money';
 import { MoreScreen } from '../features/more';
 import {
   FirstSyncScreen,
@@ -29,6 +30,7 @@ export const SCREEN_GROUPS = {
   unsubscribed: { ...subscriptionScreens, ...settingsScreens, Join: JoinScreen },
   tabs: {
     Week: WeekScreen,
+    Money: moneyScreens.Money,
     Records: recordScreens.Records,
     ...travelTabScreens,
     More: MoreScreen,
@@ -38,6 +40,7 @@ export const SCREEN_GROUPS = {
     Join: JoinScreen,
     ...awayScreens,
     ...crewScreens,
+    ...moneyScreens,
     ...recordScreens,
     ...regularStayScreens,
     ...settingsScreens,

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { AwayRouteParams } from '../features/away';
 import type { CrewRouteParams } from '../features/crew';
+import type { MoneyRouteParams } from '../features/money';
 import type { MoreRouteParams } from '../features/more';
 import type { OnboardingRouteParams } from '../features/onboarding';
 import type { RecordRouteParams } from '../features/records';
@@ -17,6 +18,7 @@ import type { UnsavedEditsRouteParams } from '../features/unsavedEdits';
 
 export type FeatureRouteParams = AwayRouteParams &
   CrewRouteParams &
+  MoneyRouteParams &
   MoreRouteParams &
   OnboardingRouteParams &
   RecordRouteParams &

@@ -9,9 +9,9 @@ import { FlatTouchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  isSelected: boolean;
-  /** A checkbox chip shows a tick while selected. */
-  role?: 'radio' | 'checkbox';
+  isSelected?: boolean;
+  /** A checkbox chip shows a tick while selected. A button chip has no `isSelected`. */
+  role?: 'radio' | 'checkbox' | 'button';
   /** A filter fills with the accent colour; a form choice takes its tint. */
   variant?: 'filter' | 'choice';
   person?: AvatarPerson;

@@ -9,6 +9,7 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
 import { faSuitcaseRolling } from '@fortawesome/free-solid-svg-icons/faSuitcaseRolling';
 import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
+import { faWallet } from '@fortawesome/free-solid-svg-icons/faWallet';
 import type { IconDefinition } from '../../components';
 import type { AppMode, Tone } from '../../theme';
 import type locale from './locales/en.json';
@@ -45,6 +46,7 @@ const MENU_GROUPS: MenuGroup[] = [
       { routeName: 'Away', icon: faSuitcaseRolling },
       { routeName: 'RegularStays', icon: faBed },
       { routeName: 'BuyList', icon: faBasketShopping, mode: 'home' },
+      { routeName: 'Money', icon: faWallet, mode: 'travel' },
       { routeName: 'Records', icon: faFolderOpen, mode: 'travel' },
     ],
   },

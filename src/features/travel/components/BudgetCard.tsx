@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isOverBudget, type TripTotals } from '../../../../domain/travel/trips';
-import { Banner, Card, Text, type ForegroundColor } from '../../../components';
+import { Banner, Card, SplitLine, Text, type ForegroundColor } from '../../../components';
 import { formatAmount } from '../../../i18n/format';
 import { formatBudgetSummary } from '../tripText';
-import { SplitLine } from './SplitLine';
 
 interface FigureProps {
   label: string;

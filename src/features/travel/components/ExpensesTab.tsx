@@ -1,19 +1,12 @@
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { compareStrings, groupBy } from '../../../../domain/core/lists';
 import type { Table } from '../../../../domain/core/tables';
 import type { Transaction } from '../../../../domain/money/rows';
-import { sumAmountCents } from '../../../../domain/money/amount';
-import { CardList, EmptyState, Row, type Action, type CardSection } from '../../../components';
+import { CardList, EmptyState, Row, type Action } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
-import {
-  formatAmount,
-  formatRelativeDay,
-  formatShortDate,
-  joinDetails,
-} from '../../../i18n/format';
-import { getExpenseIcon } from '../expenseCategories';
+import { formatAmount, joinDetails } from '../../../i18n/format';
+import { buildDaySections, getCategoryIcon } from '../../money';
 import type { TripContent } from '../hooks/useTripContent';
 
 interface ExpensesTabProps {
@@ -24,25 +17,6 @@ interface ExpensesTabProps {
   addAction: Action;
   onOpenExpense: (transactionId: string) => void;
   onOpenStay: (stayId: string) => void;
-}
-
-/** One section a day, latest first. */
-function buildDaySections(
-  transactions: readonly Transaction[],
-  today: string,
-): CardSection<Transaction>[] {
-  const sortedTransactions = [...transactions].sort(
-    (left, right) =>
-      compareStrings(right.date, left.date) ||
-      right.amountCents - left.amountCents ||
-      compareStrings(left.id, right.id),
-  );
-  return [...groupBy(sortedTransactions, transaction => transaction.date)].map(([date, items]) => ({
-    key: date,
-    title: formatRelativeDay(date, today) ?? formatShortDate(date, today),
-    detail: formatAmount(sumAmountCents(items)),
-    items,
-  }));
 }
 
 export function ExpensesTab({
@@ -64,7 +38,7 @@ export function ExpensesTab({
     const openExpense = isReadOnly ? undefined : () => onOpenExpense(id);
     return (
       <Row
-        icon={getExpenseIcon(category)}
+        icon={getCategoryIcon(category)}
         title={note || category}
         subtitle={joinDetails(
           stay ? t('expenses.stay') : note && category,

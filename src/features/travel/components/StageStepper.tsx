@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { TRIP_STAGES, type TripStage } from '../../../../domain/travel/rows';
 import { getNextStage, type Progress } from '../../../../domain/travel/trips';
-import { Card, FlatTouchable, Icon, Text } from '../../../components';
+import { Card, FlatTouchable, Icon, SplitLine, Text } from '../../../components';
 import { joinDetails } from '../../../i18n/format';
 import { createThemedStyles, minHeight, radius, spacing } from '../../../theme';
 import { formatNumberedStage, formatStageProgress } from '../tripText';
-import { SplitLine } from './SplitLine';
 
 // Keeps two earlier steps visible when the stepper is wider than the screen.
 const LEADING_STEP_COUNT = 2;

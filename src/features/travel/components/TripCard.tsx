@@ -4,7 +4,7 @@ import type { Person } from '../../../../domain/crew/rows';
 import type { Trip } from '../../../../domain/travel/rows';
 import { isOverBudget, type Progress, type TripTotals } from '../../../../domain/travel/trips';
 import { SetupScene } from '../../../assets/illustrations/SetupScene';
-import { Avatar, Badge, ProgressBar, Text, Touchable } from '../../../components';
+import { Avatar, Badge, ProgressBar, SplitLine, Text, Touchable } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import {
   formatBudgetSummary,
@@ -13,7 +13,6 @@ import {
   formatTripDetails,
   formatTripTiming,
 } from '../tripText';
-import { SplitLine } from './SplitLine';
 
 export interface TripSummary {
   trip: Trip;

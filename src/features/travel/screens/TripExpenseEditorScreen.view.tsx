@@ -5,21 +5,28 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Person } from '../../../../domain/crew/rows';
 import { amountTextSchema } from '../../../../domain/money/amount';
-import { transactionFields } from '../../../../domain/money/rows';
+import { DEFAULT_CATEGORY, transactionFields } from '../../../../domain/money/rows';
+import { STAY_CATEGORY } from '../../../../domain/travel/rows';
 import {
   AmountField,
-  Chip,
-  ChipGroup,
   DateRow,
   FormScreen,
   FormTextField,
   RowGroup,
-  Section,
   SelectRow,
   useFormSubmission,
   useValidatedForm,
 } from '../../../components';
-import { EXPENSE_CATEGORY_ICONS, getExpenseIcon } from '../expenseCategories';
+import { CategoryPicker } from '../../money';
+
+const SUGGESTED_CATEGORIES = [
+  'Fuel',
+  'Food',
+  'Activities',
+  'Repairs',
+  STAY_CATEGORY,
+  DEFAULT_CATEGORY,
+];
 
 const formSchema = z
   .object({ ...transactionFields, amountCents: amountTextSchema })
@@ -49,7 +56,6 @@ export function TripExpenseEditorView({
   const category = useController({ control, name: 'category' }).field;
   const date = useController({ control, name: 'date' });
   const paidBy = useController({ control, name: 'paidBy' }).field;
-  const categories = [...new Set([...EXPENSE_CATEGORY_ICONS.keys(), initialValues.category])];
 
   return (
     <FormScreen
@@ -70,19 +76,11 @@ export function TripExpenseEditorView({
         label={t('expenseEditor.amount')}
         autoFocus={!onDelete}
       />
-      <Section title={t('category')}>
-        <ChipGroup label={t('category')}>
-          {categories.map(name => (
-            <Chip
-              key={name}
-              label={name}
-              icon={getExpenseIcon(name)}
-              isSelected={name === category.value}
-              onPress={() => category.onChange(name)}
-            />
-          ))}
-        </ChipGroup>
-      </Section>
+      <CategoryPicker
+        categories={[...SUGGESTED_CATEGORIES, initialValues.category]}
+        value={category.value}
+        onChange={category.onChange}
+      />
       <FormTextField control={control} name="note" label={t('expenseEditor.note')} />
       <RowGroup>
         <DateRow

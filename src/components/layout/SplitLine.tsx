@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
+import { spacing } from '../../theme';
 
 /** Puts its children at opposite ends of a line, and wraps when they do not fit. */
 export function SplitLine({ children }: { children: ReactNode }): ReactElement {
