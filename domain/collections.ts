@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { absenceRowSchemas } from './absences/rows';
+import { calendarRowSchemas } from './calendar/rows';
 import { crewRowSchemas } from './crew/rows';
 import { moneyRowSchemas } from './money/rows';
 import { notificationRowSchemas } from './notifications/rows';
@@ -11,6 +12,7 @@ import { travelRowSchemas } from './travel/rows';
 /** Every synced collection. Its table is the snake_case name, and its route the kebab-case name. */
 export const rowSchemas = {
   ...absenceRowSchemas,
+  ...calendarRowSchemas,
   ...crewRowSchemas,
   ...moneyRowSchemas,
   ...notificationRowSchemas,

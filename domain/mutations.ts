@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { absenceMutations } from './absences/mutations';
+import { calendarMutations } from './calendar/mutations';
 import { householdMutations } from './crew/householdMutations';
 import { crewMutations } from './crew/mutations';
 import { allRecordMutations } from './records/mutations';
@@ -11,6 +12,7 @@ import { travelMutations } from './travel/mutations';
 /** Every write that works offline. Outboxes on phones store these names. */
 export const mutations = {
   ...absenceMutations,
+  ...calendarMutations,
   ...crewMutations,
   ...householdMutations,
   ...allRecordMutations,

@@ -2,6 +2,8 @@ import moment from 'moment';
 
 // Calendar dates are `YYYY-MM-DD` strings. Arithmetic runs in UTC, which has no daylight saving.
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 export function toUtcMidnight(date: string): Date {
   return new Date(`${date}T00:00:00Z`);
 }
@@ -15,7 +17,7 @@ export function toUtcMoment(date: string): moment.Moment {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return toUtcDate(toUtcMoment(date).add(dayCount, 'days').toDate());
+  return toUtcDate(new Date(toUtcMidnight(date).getTime() + dayCount * DAY_MS));
 }
 
 /** Clamps to the end of a shorter month. */
@@ -25,7 +27,7 @@ export function addMonths(date: string, monthCount: number): string {
 
 /** Negative when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate: string, toDate: string): number {
-  return toUtcMoment(toDate).diff(toUtcMoment(fromDate), 'days');
+  return (toUtcMidnight(toDate).getTime() - toUtcMidnight(fromDate).getTime()) / DAY_MS;
 }
 
 /** 1 is Monday and 7 is Sunday. */

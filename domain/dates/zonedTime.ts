@@ -1,4 +1,7 @@
 import moment from 'moment-timezone';
+import { toUtcDate } from './calendarDates';
+
+const MINUTE_MS = 60_000;
 
 let knownTimezones: Set<string> | null = null;
 
@@ -7,12 +10,27 @@ export function isKnownTimezone(timezone: string): boolean {
   return knownTimezones.has(timezone);
 }
 
+// Using a zone's offsets directly costs a fraction of building a moment in that zone.
+function getZone(timezone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timezone);
+  if (zone === null) {
+    throw new Error(`timezone (${timezone}) must be an IANA time zone`);
+  }
+  return zone;
+}
+
+/** Returns a `Date` whose UTC fields are what the clocks of `timezone` show at `instant`. */
+function toWallClock(instant: string | Date, timezone: string): Date {
+  const epochMs = new Date(instant).getTime();
+  return new Date(epochMs - getZone(timezone).utcOffset(epochMs) * MINUTE_MS);
+}
+
 export function getLocalDate(instant: string | Date, timezone: string): string {
-  return moment.tz(new Date(instant), timezone).format('YYYY-MM-DD');
+  return toUtcDate(toWallClock(instant, timezone));
 }
 
 export function getLocalTime(instant: string | Date, timezone: string): string {
-  return moment.tz(new Date(instant), timezone).format('HH:mm');
+  return toWallClock(instant, timezone).toISOString().slice(11, 16);
 }
 
 /**
@@ -20,5 +38,6 @@ export function getLocalTime(instant: string | Date, timezone: string): string {
  * earlier instant.
  */
 export function toInstant(date: string, time: string, timezone: string): string {
-  return moment.tz(`${date}T${time}`, timezone).toISOString();
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  return new Date(wallClockMs + getZone(timezone).parse(wallClockMs) * MINUTE_MS).toISOString();
 }

@@ -1,6 +1,6 @@
 import { RequestError } from '../core/errors';
 import type { Store } from '../core/store';
-import { isAppUser } from '../crew/persons';
+import { resolveReaderIds } from '../crew/personIds';
 import type { Audience, RecordArea } from './rows';
 
 export const PRIVATE_AUDIENCE: Audience = { sharedWith: [], isSharedWithHousehold: false };
@@ -33,17 +33,8 @@ export async function resolveAudience(
       `a record in area (${area}) cannot be shared`,
     );
   }
-  const persons = await store.listRows('persons', { id: { in: audience.sharedWith } });
-  const unknownId = audience.sharedWith.find(
-    id => !persons.some(person => person.id === id && person.role !== 'managed'),
-  );
-  if (unknownId !== undefined) {
-    const message = `sharedWith (${unknownId}) must be the Owner or a Member`;
-    throw new RequestError(400, 'unknown_person', message);
-  }
-  const appUserIds = persons.filter(isAppUser).map(person => person.id);
   return {
-    sharedWith: audience.sharedWith.filter(id => appUserIds.includes(id)),
+    sharedWith: await resolveReaderIds(store, 'sharedWith', audience.sharedWith),
     isSharedWithHousehold: audience.isSharedWithHousehold,
   };
 }

@@ -10,6 +10,13 @@ begin
   update records set shared_with = array_remove(shared_with, moved_person_id)
   where household_id = from_household_id and moved_person_id = any(shared_with);
 
+  update events set
+    household_id = to_household_id, visibility = 'private', viewer_ids = '{}',
+    person_ids = array(select moved_person_id where moved_person_id = any(person_ids))
+  where household_id = from_household_id and owner_id = moved_person_id and visibility <> 'all';
+  update events set viewer_ids = array_remove(viewer_ids, moved_person_id)
+  where household_id = from_household_id and moved_person_id = any(viewer_ids);
+
   perform move_personal_spending(moved_person_id, from_household_id, to_household_id);
   update savings_goals set household_id = to_household_id
   where household_id = from_household_id and owner_id = moved_person_id and scope = 'personal';

@@ -1,5 +1,6 @@
 import recurrence from '../components/recurrence/locales/en.json';
 import away from '../features/away/locales/en.json';
+import calendar from '../features/calendar/locales/en.json';
 import crew from '../features/crew/locales/en.json';
 import help from '../features/help/locales/en.json';
 import money from '../features/money/locales/en.json';
@@ -21,6 +22,7 @@ import common from './locales/en.json';
 export const ENGLISH_RESOURCES = {
   common,
   away,
+  calendar,
   crew,
   help,
   money,

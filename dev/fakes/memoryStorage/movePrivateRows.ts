@@ -50,6 +50,24 @@ async function moveRecords(move: Move): Promise<void> {
   }
 }
 
+async function moveEvents({ personId, source, target, householdId }: Move): Promise<void> {
+  for (const event of await source.listRows('events', {
+    visibility: { in: ['chosen', 'private'] },
+  })) {
+    if (event.ownerId === personId) {
+      const personIds = event.personIds.filter(id => id === personId);
+      await source.deleteRows('events', [event.id]);
+      await target.insertRows('events', [
+        { ...event, householdId, personIds, visibility: 'private', viewerIds: [] },
+      ]);
+    } else {
+      await source.updateRow('events', event.id, {
+        viewerIds: event.viewerIds.filter(id => id !== personId),
+      });
+    }
+  }
+}
+
 /** Stands in for `move_personal_spending`. */
 async function movePersonalSpending(move: Move): Promise<void> {
   const { personId, source } = move;
@@ -86,6 +104,7 @@ async function movePersonalGoals(move: Move): Promise<void> {
 /** Stands in for `move_private_rows`. */
 export async function movePrivateRows(move: Move): Promise<void> {
   await moveRecords(move);
+  await moveEvents(move);
   await movePersonalSpending(move);
   await movePersonalGoals(move);
   await deleteMatchingRows(move.source, 'notifications', { recipientId: move.personId });

@@ -1,3 +1,4 @@
+import { canReadEvent } from '../../../domain/calendar/permissions';
 import type { CollectionName, Row } from '../../../domain/collections';
 import type { Actor } from '../../../domain/core/mutation';
 import type { Tables } from '../../../domain/core/tables';
@@ -16,6 +17,7 @@ export type ReadRules = { [Name in CollectionName]?: ReadRule<Name> };
 const READ_RULES: ReadRules = {
   ...MONEY_READ_RULES,
   ...RECORD_READ_RULES,
+  events: (event, actor) => canReadEvent(event, actor.personId),
   invites: (_invite, actor) => actor.role === 'owner',
   notifications: (notification, actor) => notification.recipientId === actor.personId,
 };

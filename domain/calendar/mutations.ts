@@ -1,0 +1,4 @@
+import { eventMutations } from './eventMutations';
+import { seriesMutations } from './seriesMutations';
+
+export const calendarMutations = { ...eventMutations, ...seriesMutations };
