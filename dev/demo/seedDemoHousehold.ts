@@ -9,6 +9,7 @@ import {
 import type { FakedServer } from '../harness/startFakedServer';
 import { TEST_LOGINS } from '../testLogins';
 import { DEMO_TIMEZONE, type DemoHousehold } from './demoHousehold';
+import { seedMoney } from './seedMoney';
 import { seedRecords } from './seedRecords';
 import { seedRegularStays } from './seedRegularStays';
 import { seedTasks } from './seedTasks';
@@ -42,6 +43,7 @@ export async function seedDemoHousehold(server: FakedServer): Promise<void> {
     today: getLocalDate(server.clock.getNow(), DEMO_TIMEZONE),
   };
 
+  await seedMoney(household);
   await seedRecords(household);
   await seedTasks(household);
   await seedRegularStays(household);
