@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { RequestError } from '../core/errors';
+import { createForbiddenError, RequestError } from '../core/errors';
 import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { createId } from '../core/ids';
-import { defineMutation, type MutationContext } from '../core/mutation';
+import { defineMutation, type Actor, type MutationContext } from '../core/mutation';
 import { deleteMatchingRows, type Store } from '../core/store';
 import { assertOwner } from '../crew/persons';
 import { assertEditableBudget, setBudgetLine } from './budgetLineMutations';
+import { deriveBudgetId } from './budgets';
 import { canReadTransaction, isSharedCost, loadRepresentedIds } from './permissions';
 import { budgetFields, budgetLineFields, MAX_BUDGET_LINE_COUNT, scopeSchema } from './rows';
 
@@ -24,6 +25,16 @@ const createBudgetInputSchema = z.object({
 
 const updateBudgetInputSchema = z.strictObject(budgetFields).partial().extend({ id: idSchema });
 
+/** Otherwise a caller could test whether another person has a budget, or take its id first. */
+async function assertUnreservedId(store: Store, actor: Actor, id: string): Promise<void> {
+  const reservedIds = (await store.listRows('persons'))
+    .filter(person => person.id !== actor.personId)
+    .map(person => deriveBudgetId('personal', { ...actor, personId: person.id }));
+  if (reservedIds.includes(id)) {
+    throw createForbiddenError(`id (${id}) is reserved for another person's budget`);
+  }
+}
+
 /** Repeating the id of an existing budget merges into it. See `deriveBudgetId`. */
 async function createBudget(
   store: Store,
@@ -33,6 +44,7 @@ async function createBudget(
   if (scope === 'household') {
     assertOwner(context);
   }
+  await assertUnreservedId(store, context, id);
   const schedule = { period, anchorDate: anchorDate ?? context.today };
   const [existingBudget] = await store.listRows('budgets', { scope });
   if (existingBudget === undefined) {

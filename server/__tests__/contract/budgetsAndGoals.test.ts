@@ -9,6 +9,7 @@ import {
 } from '../../../dev/harness/money';
 import { STORAGE_KINDS } from '../../../dev/harness/testServer';
 import { createId } from '../../../domain/core/ids';
+import { deriveBudgetId } from '../../../domain/money/budgets';
 
 const SCOPED_COLLECTIONS = [
   'budgets',
@@ -54,6 +55,11 @@ describe.each(STORAGE_KINDS)('budgets and goals on %s', storageKind => {
         status: 404,
       });
     });
+  });
+
+  it("returns 403 for the derived id of another person's budget", async () => {
+    const id = deriveBudgetId('personal', member);
+    await expect(addBudget(owner, 'personal', { id })).rejects.toMatchObject({ status: 403 });
   });
 
   describe('the household budget', () => {

@@ -20,7 +20,12 @@ export type MoneyRouteParams = {
   /** `date` is any day of the period to show. */
   BudgetCategory: { budgetId: string; category: string; date: string };
   /** A new transaction is spending in `budgetId`, or else a shared cost. */
-  TransactionEditor: { transactionId?: string; budgetId?: string; category?: string };
+  TransactionEditor: {
+    transactionId?: string;
+    budgetId?: string;
+    category?: string;
+    date?: string;
+  };
   TransactionDetail: { transactionId: string };
   /** `debt` names the two persons, and the amount of a new repayment. */
   RepaymentEditor: { debt: Debt; repaymentId?: string };

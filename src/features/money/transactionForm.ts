@@ -74,14 +74,13 @@ export type TransactionFormControl = Control<TransactionFormInput, unknown, Tran
 /** Spending in `budgetId`, or without one a shared cost. */
 export function buildNewTransactionInput(
   { personId, persons, today }: MoneyViewer,
-  budgetId: string | null = null,
-  category = '',
+  { budgetId = null, category = '', date = today }: Partial<TransactionValues> = {},
 ): TransactionFormInput {
   return {
     amountCents: '',
     budgetId,
     category,
-    date: today,
+    date,
     note: '',
     paidBy: personId,
     isShared: budgetId === null,

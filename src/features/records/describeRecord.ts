@@ -7,8 +7,8 @@ import type { BadgeProps } from '../../components';
 import { i18n } from '../../i18n';
 import {
   formatDateWithYear,
+  formatDay,
   formatList,
-  formatRelativeDay,
   formatShortDate,
   formatTime,
   joinDetails,
@@ -19,10 +19,6 @@ const MAX_EXCERPT_LENGTH = 40;
 const MAX_LAPSED_DAY_COUNT = 60;
 
 const t = i18n.getFixedT(null, 'records');
-
-export function formatDay(date: string, today: string): string {
-  return formatRelativeDay(date, today) ?? formatShortDate(date, today);
-}
 
 export function describeAudience(audience: Audience, viewer: Viewer): string {
   if (audience.isSharedWithHousehold) {

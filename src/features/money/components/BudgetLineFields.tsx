@@ -105,27 +105,6 @@ export function BudgetLineFields({ control, scope, error }: BudgetLineFieldsProp
           onRemove={() => remove(index)}
         />
       ))}
-      {fields.length === 0 && <Text variant="supporting">{t('budgetEditor.categoryHint')}</Text>}
-      <FieldError message={error} />
-      {fields.length < MAX_BUDGET_LINE_COUNT && (
-        <ChipGroup label={t('budgetEditor.suggestions')}>
-          {suggestions.map(category => (
-            <Chip
-              key={category}
-              role="button"
-              label={category}
-              icon={getCategoryIcon(category)}
-              onPress={() => addLine(category)}
-            />
-          ))}
-          <Chip
-            role="button"
-            label={t('budgetEditor.addCategory')}
-            icon={faPlus}
-            onPress={() => addLine('')}
-          />
-        </ChipGroup>
-      )}
       {fields.length > 0 && (
         <RowGroup>
           <Row
@@ -134,6 +113,31 @@ export function BudgetLineFields({ control, scope, error }: BudgetLineFieldsProp
             value={formatAmount(totalCents)}
           />
         </RowGroup>
+      )}
+      <FieldError message={error} />
+      {fields.length < MAX_BUDGET_LINE_COUNT && (
+        <>
+          <Text variant="supporting">
+            {t(fields.length === 0 ? 'budgetEditor.categoryHint' : 'budgetEditor.addAnother')}
+          </Text>
+          <ChipGroup label={t('budgetEditor.suggestions')}>
+            {suggestions.map(category => (
+              <Chip
+                key={category}
+                role="button"
+                label={category}
+                icon={getCategoryIcon(category)}
+                onPress={() => addLine(category)}
+              />
+            ))}
+            <Chip
+              role="button"
+              label={t('budgetEditor.addCategory')}
+              icon={faPlus}
+              onPress={() => addLine('')}
+            />
+          </ChipGroup>
+        </>
       )}
     </View>
   );

@@ -1,11 +1,10 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faWallet } from '@fortawesome/free-solid-svg-icons/faWallet';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canEditBudget } from '../../../../domain/money/permissions';
 import type { Budget, MoneyScope, Transaction } from '../../../../domain/money/rows';
-import { Banner, Button, EmptyState, ScrollContent } from '../../../components';
+import { Banner, EmptyState, ScrollContent } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
 import { usePeriodTotals, type SpendingRows } from '../hooks/usePeriodTotals';
@@ -16,12 +15,16 @@ import { SpendingList } from './SpendingList';
 
 export interface BudgetActions {
   onEditBudget: (scope: MoneyScope) => void;
-  onOpenCategory: (budgetId: string, category: string, date: string) => void;
+  onOpenCategory: (budgetId: string, category: string) => void;
+  /** Null selects the current period. */
+  onSelectDate: (date: string | null) => void;
   onOpenTransaction: (transaction: Transaction) => void;
 }
 
 interface BudgetTabProps extends BudgetActions {
   budget: Budget;
+  /** Any day of the period to show. */
+  date: string;
   rows: SpendingRows;
   viewer: MoneyViewer;
 }
@@ -33,16 +36,16 @@ function PrivacyBanner(): ReactElement {
 
 export function BudgetTab({
   budget,
+  date,
   rows,
   viewer,
+  onSelectDate,
   onEditBudget,
   onOpenCategory,
   onOpenTransaction,
 }: BudgetTabProps): ReactElement {
   const { t } = useTranslation('money');
   const isEditable = !useIsReadOnly() && canEditBudget(budget, viewer);
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const date = selectedDate ?? viewer.today;
   const totals = usePeriodTotals(budget, rows, date);
   const header = (
     <>
@@ -52,22 +55,13 @@ export function BudgetTab({
         totals={totals}
         date={date}
         today={viewer.today}
-        onSelectDate={setSelectedDate}
+        onSelectDate={onSelectDate}
       />
-      {totals.categories.length > 0 && (
-        <SpendingChart
-          totals={totals.categories}
-          onOpenCategory={category => onOpenCategory(budget.id, category, date)}
-        />
-      )}
-      {isEditable && (
-        <Button
-          variant="secondary"
-          icon={faPen}
-          label={t('budget.edit')}
-          onPress={() => onEditBudget(budget.scope)}
-        />
-      )}
+      <SpendingChart
+        totals={totals.categories}
+        onOpenCategory={category => onOpenCategory(budget.id, category)}
+        onEdit={isEditable ? () => onEditBudget(budget.scope) : undefined}
+      />
     </>
   );
   return (

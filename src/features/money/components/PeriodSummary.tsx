@@ -40,6 +40,11 @@ export function PeriodSummary({
     spent: formatAmount(totals.spentCents),
     limit: formatAmount(totals.limitCents),
   });
+
+  function selectPeriod(periodDate: string): void {
+    onSelectDate(isInPeriod(today, getPeriodRange(budget, periodDate)) ? null : periodDate);
+  }
+
   return (
     <Card>
       <View style={styles.periodLine}>
@@ -49,12 +54,12 @@ export function PeriodSummary({
         <IconButton
           icon={faChevronLeft}
           label={t(`budget.previousPeriod.${budget.period}`)}
-          onPress={() => onSelectDate(addDays(range.startDate, -1))}
+          onPress={() => selectPeriod(addDays(range.startDate, -1))}
         />
         <IconButton
           icon={faChevronRight}
           label={t(`budget.nextPeriod.${budget.period}`)}
-          onPress={() => onSelectDate(addDays(range.endDate, 1))}
+          onPress={() => selectPeriod(addDays(range.endDate, 1))}
         />
       </View>
       <View>

@@ -1,10 +1,11 @@
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 import type { CategoryTotal } from '../../../../domain/money/periodTotals';
-import { Card, FlatTouchable, Section, SplitLine, Text } from '../../../components';
-import { spacing, useTheme } from '../../../theme';
+import { Card, FlatTouchable, IconButton, SplitLine, Text } from '../../../components';
+import { minHeight, spacing, useTheme } from '../../../theme';
 import { describeCategoryTotal } from '../moneyText';
 
 const BAR_HEIGHT = 10;
@@ -52,13 +53,31 @@ export function CategoryBar({
 interface SpendingChartProps {
   totals: readonly CategoryTotal[];
   onOpenCategory: (category: string) => void;
+  onEdit?: () => void;
 }
 
-export function SpendingChart({ totals, onOpenCategory }: SpendingChartProps): ReactElement {
+export function SpendingChart({
+  totals,
+  onOpenCategory,
+  onEdit,
+}: SpendingChartProps): ReactElement {
   const { t } = useTranslation('money');
   return (
-    <Section title={t('budget.chartTitle')}>
+    <View>
+      <View style={styles.titleLine}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {t('budget.chartTitle')}
+        </Text>
+        {onEdit && (
+          <IconButton icon={faPen} color="primary" label={t('budget.edit')} onPress={onEdit} />
+        )}
+      </View>
       <Card style={styles.card}>
+        {totals.length === 0 && (
+          <Text variant="supporting" style={styles.row}>
+            {t('budget.noCategories')}
+          </Text>
+        )}
         {totals.map(total => (
           <FlatTouchable
             key={total.category}
@@ -71,11 +90,18 @@ export function SpendingChart({ totals, onOpenCategory }: SpendingChartProps): R
           </FlatTouchable>
         ))}
       </Card>
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: minHeight.touchTarget,
+    marginTop: -spacing.s,
+  },
+  title: { flex: 1 },
   card: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.s },
   row: { paddingVertical: 10 },
   bar: { gap: 6 },

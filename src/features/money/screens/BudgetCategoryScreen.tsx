@@ -25,7 +25,7 @@ export function BudgetCategoryScreen({
       date={date}
       rows={rows}
       viewer={viewer}
-      onAddSpending={() => navigation.navigate('TransactionEditor', { budgetId, category })}
+      onAddSpending={() => navigation.navigate('TransactionEditor', route.params)}
       onOpenTransaction={openTransaction}
     />
   );

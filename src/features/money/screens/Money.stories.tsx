@@ -4,6 +4,7 @@ import {
   LONG_NAMED_PERSON,
   LONG_TITLE,
   MIA,
+  TODAY,
 } from '../../../../dev/storybook/fixtures';
 import {
   buildBudgetLine,
@@ -22,9 +23,11 @@ export default {
   parameters: { tab: 'Money' },
   args: {
     tab: 'household',
+    date: TODAY,
     rows: MONEY_ROWS,
     viewer: MONEY_VIEWER,
     onSelectTab: ignoreEvent,
+    onSelectDate: ignoreEvent,
     onEditBudget: ignoreEvent,
     onAddSpending: ignoreEvent,
     onOpenCategory: ignoreEvent,
@@ -66,6 +69,7 @@ const SETTLED_ROWS: MoneyRows = {
 };
 
 export const HouseholdBudget: Story = {};
+export const EarlierPeriod: Story = { args: { date: '2026-12-31' } };
 export const MyBudget: Story = { args: { tab: 'personal' } };
 export const Goals: Story = { args: { tab: 'goals' } };
 export const SharedCosts: Story = { args: { tab: 'shared' } };

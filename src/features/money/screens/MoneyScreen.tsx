@@ -8,6 +8,14 @@ import { MoneyView, type MoneyTab } from './MoneyScreen.view';
 
 export function MoneyScreen({ navigation }: ScreenProps<'Money'>): ReactElement {
   const [tab, setTab] = useState<MoneyTab>('household');
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const viewer = useMoneyViewer();
+  const date = selectedDate ?? viewer.today;
+
+  function selectTab(nextTab: MoneyTab): void {
+    setTab(nextTab);
+    setSelectedDate(null);
+  }
 
   function openRepayment({ id, paidBy, paidTo, amountCents }: Repayment): void {
     navigation.navigate('RepaymentEditor', {
@@ -19,6 +27,7 @@ export function MoneyScreen({ navigation }: ScreenProps<'Money'>): ReactElement 
   return (
     <MoneyView
       tab={tab}
+      date={date}
       rows={{
         budgets: useRows('budgets'),
         budgetLines: useRows('budgetLines'),
@@ -26,11 +35,12 @@ export function MoneyScreen({ navigation }: ScreenProps<'Money'>): ReactElement 
         repayments: useRows('repayments'),
         savingsGoals: useRows('savingsGoals'),
       }}
-      viewer={useMoneyViewer()}
-      onSelectTab={setTab}
+      viewer={viewer}
+      onSelectTab={selectTab}
+      onSelectDate={setSelectedDate}
       onEditBudget={scope => navigation.navigate('BudgetEditor', { scope })}
-      onAddSpending={budgetId => navigation.navigate('TransactionEditor', { budgetId })}
-      onOpenCategory={(budgetId, category, date) =>
+      onAddSpending={budgetId => navigation.navigate('TransactionEditor', { budgetId, date })}
+      onOpenCategory={(budgetId, category) =>
         navigation.navigate('BudgetCategory', { budgetId, category, date })
       }
       onOpenTransaction={useTransactionOpener()}

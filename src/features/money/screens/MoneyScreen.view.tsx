@@ -26,6 +26,8 @@ export interface MoneyRows extends SpendingRows {
 
 interface MoneyViewProps extends BudgetActions, SharedCostActions {
   tab: MoneyTab;
+  /** Any day of the budget period to show. */
+  date: string;
   rows: MoneyRows;
   viewer: MoneyViewer;
   onSelectTab: (tab: MoneyTab) => void;
@@ -37,6 +39,7 @@ interface MoneyViewProps extends BudgetActions, SharedCostActions {
 
 export function MoneyView({
   tab,
+  date,
   rows,
   viewer,
   onSelectTab,
@@ -97,7 +100,14 @@ export function MoneyView({
         onPress: () => actions.onAddSpending(budget.id),
       }}
     >
-      <BudgetTab key={budget.id} {...actions} budget={budget} rows={rows} viewer={viewer} />
+      <BudgetTab
+        key={budget.id}
+        {...actions}
+        budget={budget}
+        date={date}
+        rows={rows}
+        viewer={viewer}
+      />
     </Screen>
   );
 }

@@ -45,11 +45,12 @@ interface SavingsGoalViewProps {
 function GoalSummary({ goal, today }: { goal: SavingsGoal; today: string }): ReactElement {
   const { t } = useTranslation('money');
   const weeklyCents = calculateWeeklyCents(goal, today);
-  const summary = joinDetails(
-    t('goals.target', { amount: formatAmount(goal.targetCents) }),
-    !isGoalReached(goal) &&
-      t('goals.toGo', { amount: formatAmount(goal.targetCents - goal.savedCents) }),
-  );
+  const summary = t('goals.target', { amount: formatAmount(goal.targetCents) });
+  const remainder = formatAmount(goal.targetCents - goal.savedCents);
+  const remainderText =
+    weeklyCents === null
+      ? t('goals.toGo', { remainder })
+      : t('goals.weekly', { remainder, amount: formatAmount(weeklyCents) });
   return (
     <Card>
       <View>
@@ -62,9 +63,7 @@ function GoalSummary({ goal, today }: { goal: SavingsGoal; today: string }): Rea
         <Text variant="figure">{formatAmount(goal.savedCents)}</Text>
       </View>
       <GoalProgress goal={goal} today={today} summary={summary} />
-      {weeklyCents !== null && (
-        <Text>{t('goals.weekly', { amount: formatAmount(weeklyCents) })}</Text>
-      )}
+      {!isGoalReached(goal) && <Text>{remainderText}</Text>}
     </Card>
   );
 }

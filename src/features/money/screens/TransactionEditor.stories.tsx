@@ -16,7 +16,7 @@ export default {
   title: 'Money/TransactionEditor',
   component: TransactionEditorView,
   args: {
-    initialValues: buildNewTransactionInput(MONEY_VIEWER, HOUSEHOLD_BUDGET.id),
+    initialValues: buildNewTransactionInput(MONEY_VIEWER, { budgetId: HOUSEHOLD_BUDGET.id }),
     budgets: MONEY_ROWS.budgets,
     budgetLines: MONEY_ROWS.budgetLines,
     canChooseBudget: true,

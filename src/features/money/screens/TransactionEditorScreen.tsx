@@ -25,7 +25,7 @@ export function TransactionEditorScreen({
   navigation,
   route,
 }: ScreenProps<'TransactionEditor'>): ReactElement {
-  const { transactionId, budgetId, category } = route.params;
+  const { transactionId, ...defaults } = route.params;
   const mutate = useMutate();
   // The form holds a share field for each person, so the persons are fixed when it opens.
   const [viewer] = useState(useMoneyViewer());
@@ -53,7 +53,7 @@ export function TransactionEditorScreen({
       initialValues={
         transaction
           ? buildTransactionInput(viewer, transaction)
-          : buildNewTransactionInput(viewer, budgetId, category)
+          : buildNewTransactionInput(viewer, defaults)
       }
       budgets={useRows('budgets')}
       budgetLines={useRows('budgetLines')}

@@ -146,7 +146,7 @@ export function TransactionEditorView({
       {kind === 'spending' ? (
         <>
           {categoryPicker}
-          <MoreDetails isInitiallyOpen={onDelete !== undefined}>
+          <MoreDetails isInitiallyOpen={onDelete !== undefined || initialValues.date !== today}>
             {noteField}
             {settingRows}
             {personFields}

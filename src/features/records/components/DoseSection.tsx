@@ -7,9 +7,14 @@ import { getLocalDate } from '../../../../domain/dates/zonedTime';
 import { listScheduledDoses, type ScheduledDose } from '../../../../domain/records/doseSchedule';
 import type { MedicationDose, RecordRow } from '../../../../domain/records/rows';
 import { Checkbox, Row, RowGroup, RowText, Section } from '../../../components';
-import { formatInstantTime, formatShortDate, formatTime, joinDetails } from '../../../i18n/format';
+import {
+  formatDay,
+  formatInstantTime,
+  formatShortDate,
+  formatTime,
+  joinDetails,
+} from '../../../i18n/format';
 import { minHeight, spacing } from '../../../theme';
-import { formatDay } from '../describeRecord';
 import { getPersonName, type Viewer } from '../viewer';
 
 export interface DoseListeners {

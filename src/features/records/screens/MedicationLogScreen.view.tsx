@@ -6,8 +6,8 @@ import { groupBy } from '../../../../domain/core/lists';
 import type { MedicationDose, RecordRow } from '../../../../domain/records/rows';
 import { CardList, EmptyState, IconButton, Row, Screen, Text } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
-import { formatInstantTime, formatTime, joinDetails } from '../../../i18n/format';
-import { describeSubject, formatDay } from '../describeRecord';
+import { formatDay, formatInstantTime, formatTime, joinDetails } from '../../../i18n/format';
+import { describeSubject } from '../describeRecord';
 import { canViewerEdit, getPersonName, type Viewer } from '../viewer';
 
 interface MedicationLogViewProps {

@@ -6,7 +6,7 @@ import type { Table } from '../../../../domain/core/tables';
 import { getLocalDate } from '../../../../domain/dates/zonedTime';
 import type { TaskSummary } from '../../../../domain/tasks/taskSummaries';
 import { Row, type BadgeProps } from '../../../components';
-import { formatRelativeDay, formatShortDate, joinDetails } from '../../../i18n/format';
+import { formatDay, formatShortDate, joinDetails } from '../../../i18n/format';
 import { describeFrequency, describePause, formatNames } from '../describeTask';
 import { AssigneeAvatars } from './AssigneeAvatars';
 
@@ -27,8 +27,6 @@ export function TaskSummaryRow({
 }: TaskSummaryRowProps): ReactElement {
   const { t } = useTranslation('tasks');
   const { task, lastCompletion } = summary;
-  const formatDay = (date: string): string =>
-    formatRelativeDay(date, today) ?? formatShortDate(date, today);
   const pauseText = describePause(task, today);
 
   const badges: BadgeProps[] = [];
@@ -46,7 +44,7 @@ export function TaskSummaryRow({
   if (lastCompletion !== null) {
     const label = joinDetails(
       t('allTasks.doneBy', { name: formatNames([lastCompletion.doneBy], persons) }),
-      formatDay(getLocalDate(lastCompletion.doneAt, timezone)),
+      formatDay(getLocalDate(lastCompletion.doneAt, timezone), today),
     );
     badges.push({ label, tone: 'success', icon: faCheck });
   }
@@ -56,7 +54,7 @@ export function TaskSummaryRow({
       title={task.title}
       subtitle={joinDetails(
         describeFrequency(task),
-        task.rrule === null && formatDay(task.anchorDate),
+        task.rrule === null && formatDay(task.anchorDate, today),
         task.assigneeIds.length > 1 &&
           task.assignmentMode !== 'any' &&
           t(`modes.${task.assignmentMode}`),
