@@ -5,6 +5,7 @@ import { householdMutations } from './crew/householdMutations';
 import { crewMutations } from './crew/mutations';
 import { allRecordMutations } from './records/mutations';
 import { moneyMutations } from './money/mutations';
+import { notificationMutations } from './notifications/mutations';
 import { regularStayMutations } from './regularStays/mutations';
 import { allTaskMutations } from './tasks/mutations';
 import { travelMutations } from './travel/mutations';
@@ -17,6 +18,7 @@ export const mutations = {
   ...householdMutations,
   ...allRecordMutations,
   ...moneyMutations,
+  ...notificationMutations,
   ...regularStayMutations,
   ...allTaskMutations,
   ...travelMutations,

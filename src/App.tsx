@@ -5,11 +5,17 @@ import { UiProviders } from './components/UiProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/ServicesContext';
+import type { SessionManager } from './session/SessionManager';
 import { SessionProvider } from './session/SessionProvider';
 import { loadPreferences, persistPreferences, usePreferences } from './store/preferences';
 import { THEMES } from './theme';
 
-export function App({ services }: { services: Services }): ReactElement | null {
+interface AppProps {
+  services: Services;
+  sessionManager: SessionManager;
+}
+
+export function App({ services, sessionManager }: AppProps): ReactElement | null {
   const { mode, colorScheme } = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [hasLoadedPreferences, setHasLoadedPreferences] = useState(false);
@@ -27,7 +33,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
   return (
     <ServicesContext value={services}>
       <UiProviders theme={THEMES[colorScheme === 'system' ? systemScheme : colorScheme][mode]}>
-        <SessionProvider>
+        <SessionProvider sessionManager={sessionManager}>
           <RootNavigator />
         </SessionProvider>
       </UiProviders>

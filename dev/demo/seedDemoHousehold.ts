@@ -9,6 +9,7 @@ import {
 import type { FakedServer } from '../harness/startFakedServer';
 import { TEST_LOGINS } from '../testLogins';
 import { DEMO_TIMEZONE, type DemoHousehold } from './demoHousehold';
+import { seedInbox } from './seedInbox';
 import { seedMoney } from './seedMoney';
 import { seedRecords } from './seedRecords';
 import { seedRegularStays } from './seedRegularStays';
@@ -48,4 +49,5 @@ export async function seedDemoHousehold(server: FakedServer): Promise<void> {
   await seedTasks(household);
   await seedRegularStays(household);
   await seedTravel(household);
+  await seedInbox(household, server.clock.getNow());
 }

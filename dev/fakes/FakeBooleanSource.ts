@@ -6,6 +6,8 @@ export class FakeBooleanSource implements Connectivity, AppLifecycle {
   value = true;
   private readonly listeners = new Set<(value: boolean) => void>();
 
+  readonly isForeground = (): boolean => this.value;
+
   readonly onChange = (listener: (value: boolean) => void): (() => void) => {
     this.listeners.add(listener);
     listener(this.value);

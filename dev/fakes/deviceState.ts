@@ -1,4 +1,6 @@
+import type { PushPermission, PushReminder } from '../../src/services/push';
 import type { BillingOutcome } from './fakeBilling';
+import type { LocationOutcome } from './fakeGeolocation';
 
 /** What the fake device services read and record. Controls and browser tests set and inspect it. */
 export interface DeviceState {
@@ -7,6 +9,14 @@ export interface DeviceState {
   timezone: string;
   billingOutcome: BillingOutcome;
   isCameraAllowed: boolean;
+  locationOutcome: LocationOutcome;
+  pushPermission: PushPermission;
+  areExactAlarmsAllowed: boolean;
+  /** Soonest first. */
+  scheduledReminders: PushReminder[];
+  shownReminders: PushReminder[];
+  /** A tap that the app has not received yet. */
+  tappedReminder: PushReminder | null;
   /** What the app handed to the operating system, oldest first. */
   systemCalls: string[];
 }
@@ -17,5 +27,11 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   timezone: 'Australia/Sydney',
   billingOutcome: 'active',
   isCameraAllowed: true,
+  locationOutcome: 'found',
+  pushPermission: 'undetermined',
+  areExactAlarmsAllowed: true,
+  scheduledReminders: [],
+  shownReminders: [],
+  tappedReminder: null,
   systemCalls: [],
 };

@@ -8,8 +8,21 @@ import { createFakeBilling } from './fakeBilling';
 import { FakeBooleanSource } from './FakeBooleanSource';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeFileStorage } from './FakeFileStorage';
+import { createFakeGeolocation } from './fakeGeolocation';
 import { createFakeImagePicker } from './fakeImagePicker';
+import { createFakePush } from './fakePush';
 import { FakeStorage } from './FakeStorage';
+
+// On a phone, these change while the app is in the background.
+const SYSTEM_SETTING_NAMES = [
+  'areExactAlarmsAllowed',
+  'clockOffsetMs',
+  'locationOutcome',
+  'pushPermission',
+  'timezone',
+] as const;
+
+const BACKGROUND_SYNC_INTERVAL_MS = 15 * 60_000;
 
 /** A fake for each device service, all driven by `device`. */
 export function createFakeServices(device: StoreApi<DeviceState>): Services {
@@ -20,11 +33,7 @@ export function createFakeServices(device: StoreApi<DeviceState>): Services {
     if (state.isOnline !== previousState.isOnline) {
       connectivity.setValue(state.isOnline);
     }
-    // On a phone, the time or zone jumps while the app is in the background.
-    if (
-      state.clockOffsetMs !== previousState.clockOffsetMs ||
-      state.timezone !== previousState.timezone
-    ) {
+    if (SYSTEM_SETTING_NAMES.some(name => state[name] !== previousState[name])) {
       appLifecycle.setValue(true);
     }
   });
@@ -43,18 +52,24 @@ export function createFakeServices(device: StoreApi<DeviceState>): Services {
     device.setState(state => ({ systemCalls: [...state.systemCalls, description] }));
   }
 
+  const clock = {
+    getNow: () => new Date(Date.now() + device.getState().clockOffsetMs),
+    getTimezone: () => device.getState().timezone,
+  };
+
   return {
     appLifecycle,
+    backgroundSync: {
+      registerTask: task => void setInterval(() => void task(), BACKGROUND_SYNC_INTERVAL_MS),
+    },
     billing: createFakeBilling(() => device.getState().billingOutcome),
     clipboard: { copyText: text => recordSystemCall(`Copy: ${text}`) },
-    clock: {
-      getNow: () => new Date(Date.now() + device.getState().clockOffsetMs),
-      getTimezone: () => device.getState().timezone,
-    },
+    clock,
     connectivity,
     DateTimePicker: FakeDateTimePicker,
     deviceInfo: { name: 'Browser preview', appVersion: version },
     fileStorage: new FakeFileStorage(),
+    geolocation: createFakeGeolocation(device, clock),
     haptics: { playConfirmation: () => recordSystemCall('Haptic feedback') },
     httpClient,
     imagePicker: createFakeImagePicker(() => device.getState().isCameraAllowed),
@@ -64,6 +79,7 @@ export function createFakeServices(device: StoreApi<DeviceState>): Services {
       openUrl: async url => recordSystemCall(`Open: ${url}`),
       openSettings: async () => recordSystemCall('Open settings'),
     },
+    push: createFakePush(device),
     secureStorage: new FakeStorage(),
     sharing: {
       shareContent: async ({ message, imageUris = [] }) =>

@@ -1,4 +1,5 @@
 import type { InternalAxiosRequestConfig } from 'axios';
+import { createStore } from 'zustand/vanilla';
 import type { CollectionName, Row } from '../../domain/collections';
 import type { Table } from '../../domain/core/tables';
 import type { Mutate } from '../../domain/mutations';
@@ -6,9 +7,11 @@ import { createHttpClient } from '../../src/api/httpClient';
 import type { PersonSession, SessionServices } from '../../src/session/PersonSession';
 import { SessionManager } from '../../src/session/SessionManager';
 import type { VisibleData } from '../../src/sync/queryCache';
+import { INITIAL_DEVICE_STATE, type DeviceState } from '../fakes/deviceState';
 import { FakeBooleanSource } from '../fakes/FakeBooleanSource';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeFileStorage } from '../fakes/FakeFileStorage';
+import { createFakePush } from '../fakes/fakePush';
 import { FakeStorage } from '../fakes/FakeStorage';
 import type { FakedServer } from './startFakedServer';
 import type { TestClient } from './TestClient';
@@ -24,6 +27,10 @@ export class TestPhone {
   readonly connectivity = new FakeBooleanSource();
   readonly appLifecycle = new FakeBooleanSource();
   readonly clock = new FakeClock();
+  readonly device = createStore<DeviceState>(() => ({
+    ...INITIAL_DEVICE_STATE,
+    pushPermission: 'granted',
+  }));
   sessionManager: SessionManager;
   onRequest: NetworkHook | null = null;
   onResponse: NetworkHook | null = null;
@@ -51,6 +58,7 @@ export class TestPhone {
       fileStorage: this.fileStorage,
       httpClient,
       keyValueStorage: this.storage,
+      push: createFakePush(this.device),
       secureStorage: this.storage,
       sharing: {
         shareContent: async () => {},
@@ -99,9 +107,13 @@ export class TestPhone {
   }
 
   /** Discards everything that is not in storage, as killing the app does. */
-  async restart(): Promise<void> {
+  async terminate(): Promise<void> {
     await this.close();
     this.sessionManager = new SessionManager(this.services);
+  }
+
+  async restart(): Promise<void> {
+    await this.terminate();
     await this.sessionManager.restoreSession();
   }
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { BILLING_OUTCOMES } from '../fakes/fakeBilling';
+import { LOCATION_OUTCOMES } from '../fakes/fakeGeolocation';
 import type { PreviewPhone } from './previewPhone';
+import { ReminderControls } from './ReminderControls';
 
 interface ChoiceControlProps<Value extends string> {
   title: string;
@@ -50,6 +52,25 @@ export function DeviceControls({ phone: { device } }: { phone: PreviewPhone }): 
         value={state.isCameraAllowed ? 'allowed' : 'denied'}
         onChange={value => device.setState({ isCameraAllowed: value === 'allowed' })}
       />
+      <ChoiceControl
+        title="Location"
+        options={LOCATION_OUTCOMES}
+        value={state.locationOutcome}
+        onChange={locationOutcome => device.setState({ locationOutcome })}
+      />
+      <ChoiceControl
+        title="Notification permission"
+        options={['undetermined', 'granted', 'denied']}
+        value={state.pushPermission}
+        onChange={pushPermission => device.setState({ pushPermission })}
+      />
+      <ChoiceControl
+        title="Exact alarms on Android"
+        options={['allowed', 'denied']}
+        value={state.areExactAlarmsAllowed ? 'allowed' : 'denied'}
+        onChange={value => device.setState({ areExactAlarmsAllowed: value === 'allowed' })}
+      />
+      <ReminderControls device={device} />
       <section>
         <h2>Latest call to the system</h2>
         <p>{state.systemCalls.at(-1) ?? 'None yet.'}</p>

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
+import { createSessionManager } from '../../src/session/createSessionManager';
 import { createPreviewPhone } from './previewPhone';
 import { Workbench } from './Workbench';
 import './rendererSetup';
@@ -18,7 +19,9 @@ async function renderPreview(container: HTMLElement): Promise<void> {
     history.replaceState(null, '', location.pathname);
   }
   window.previewPhone = phone;
-  createRoot(container).render(<App services={phone.services} />);
+  createRoot(container).render(
+    <App services={phone.services} sessionManager={createSessionManager(phone.services)} />,
+  );
 }
 
 void renderPreview(document.getElementById('root') ?? document.body);

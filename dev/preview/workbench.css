@@ -21,9 +21,16 @@
   background: #fff;
 }
 .workbench aside {
-  width: 340px;
+  flex: 0 1 700px;
   max-height: 100%;
   overflow-y: auto;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(300px, 1fr));
+  column-gap: 10px;
+}
+.workbench aside > h1,
+.workbench aside > p {
+  grid-column: 1 / -1;
 }
 .workbench h1,
 .workbench h2 {
@@ -60,4 +67,11 @@
   border-color: #1344ff;
   background: #1344ff;
   color: #fff;
+}
+.workbench .notification {
+  width: 100%;
+  display: grid;
+  border-color: #1344ff;
+  background: #e8edff;
+  text-align: left;
 }

@@ -13,7 +13,7 @@ import {
 import { recurrenceRuleSchema } from '../recurrence/recurrenceRule';
 
 const MAX_LOCATION_LENGTH = 240;
-const MAX_REMINDER_MINUTES = 28 * 24 * 60;
+export const MAX_REMINDER_MINUTES = 28 * 24 * 60;
 
 export const EVENT_TYPES = ['appointment', 'activity', 'shift', 'birthday'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];

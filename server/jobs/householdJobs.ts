@@ -2,6 +2,8 @@ import { advanceAbsenceStates } from '../../domain/absences/absenceState';
 import { requireRow } from '../../domain/core/store';
 import { addDays } from '../../domain/dates/calendarDates';
 import { getLocalDate, toInstant } from '../../domain/dates/zonedTime';
+import { deleteExpiredNotifications } from '../../domain/notifications/notifications';
+import { deliverReminders } from '../../domain/reminders/deliverReminders';
 import { getGraceEnd, getSubscriptionStatus } from '../../domain/subscription/status';
 import { generateOccurrences } from '../../domain/tasks/generateOccurrences';
 import type { Household } from '../../domain/crew/rows';
@@ -29,7 +31,12 @@ const advanceTasks: JobStep = async ({ store, now }, household) => {
   return new Date(toInstant(addDays(today, 1), '00:00', household.timezone));
 };
 
-const JOB_STEPS = [advanceSubscription, advanceTasks];
+const advanceNotifications: JobStep = async ({ store, now }, household) => {
+  await deleteExpiredNotifications(store, now);
+  return deliverReminders(store, household, now);
+};
+
+const JOB_STEPS = [advanceSubscription, advanceTasks, advanceNotifications];
 
 export async function runHouseholdJob(context: HouseholdJobContext): Promise<Date> {
   const household = await requireRow(context.store, 'households', context.householdId);

@@ -6,11 +6,16 @@ create table notifications (
   recipient_id uuid not null,
   kind text not null,
   source_id uuid not null,
+  source_date date,
+  subject_ids uuid[] not null default '{}',
+  due_at timestamptz,
   delivered_at timestamptz not null,
   read_at timestamptz,
   primary key (household_id, id),
   foreign key (household_id, recipient_id) references persons on delete cascade
 );
+
+create index on notifications (household_id, delivered_at);
 
 call protect_table('notifications');
 call track_row_changes('notifications');

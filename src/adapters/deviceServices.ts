@@ -5,10 +5,13 @@ import { version } from '../../app.json';
 import { createHttpClient } from '../api/httpClient';
 import type { Services } from '../services/services';
 import { activationCodeBilling } from './activationCodeBilling';
+import { deviceBackgroundSync } from './deviceBackgroundSync';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFileStorage } from './deviceFileStorage';
+import { deviceGeolocation } from './deviceGeolocation';
 import { deviceImagePicker } from './deviceImagePicker';
 import { deviceLinking } from './deviceLinking';
+import { devicePush } from './devicePush';
 import { deviceSharing } from './deviceSharing';
 import { deviceAppLifecycle, deviceClock, deviceConnectivity } from './deviceState';
 import { deviceKeyValueStorage, deviceSecureStorage } from './deviceStorage';
@@ -23,6 +26,7 @@ function getDeviceName(): string {
 export function createDeviceServices(apiUrl: string): Services {
   return {
     appLifecycle: deviceAppLifecycle,
+    backgroundSync: deviceBackgroundSync,
     billing: activationCodeBilling,
     clipboard: { copyText: text => Clipboard.setString(text) },
     clock: deviceClock,
@@ -30,11 +34,13 @@ export function createDeviceServices(apiUrl: string): Services {
     DateTimePicker: DeviceDateTimePicker,
     deviceInfo: { name: getDeviceName(), appVersion: version },
     fileStorage: deviceFileStorage,
+    geolocation: deviceGeolocation,
     haptics: { playConfirmation: () => triggerHapticFeedback('impactLight') },
     httpClient: createHttpClient(apiUrl),
     imagePicker: deviceImagePicker,
     keyValueStorage: deviceKeyValueStorage,
     linking: deviceLinking,
+    push: devicePush,
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
   };

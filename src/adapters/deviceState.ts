@@ -10,6 +10,7 @@ export const deviceClock: Clock = {
 };
 
 export const deviceAppLifecycle: AppLifecycle = {
+  isForeground: () => AppState.currentState !== 'background',
   onChange(listener) {
     const subscription = AppState.addEventListener('change', state => {
       // iOS reports `inactive` while a system dialog covers the app.

@@ -8,6 +8,8 @@ import more from '../features/more/locales/en.json';
 import onboarding from '../features/onboarding/locales/en.json';
 import records from '../features/records/locales/en.json';
 import regularStays from '../features/regularStays/locales/en.json';
+import reminders from '../features/reminders/locales/en.json';
+import safety from '../features/safety/locales/en.json';
 import settings from '../features/settings/locales/en.json';
 import subscription from '../features/subscription/locales/en.json';
 import tasks from '../features/tasks/locales/en.json';
@@ -31,6 +33,8 @@ export const ENGLISH_RESOURCES = {
   records,
   recurrence,
   regularStays,
+  reminders,
+  safety,
   settings,
   subscription,
   tasks,

@@ -4,6 +4,7 @@ import { getLocalDate } from '../../domain/dates/zonedTime';
 import { getGraceEnd } from '../../domain/subscription/status';
 import { ScreenChromeContext, type ScreenChrome } from '../components';
 import { openHelp } from '../features/help';
+import { useUnreadCount } from '../features/reminders';
 import { formatShortDate } from '../i18n/format';
 import { usePersonSession } from '../session/sessionContexts';
 import { usePreferences } from '../store/preferences';
@@ -25,6 +26,7 @@ function useBaseChrome(routeName: string, isTab: boolean): ScreenChrome {
   const [isPushed] = useState(() => !isTab && navigation.getState().routes.length > 1);
   return {
     onBack: isPushed ? () => navigation.goBack() : undefined,
+    onOpenSafety: () => navigation.navigate('Safety'),
     onOpenHelp: () => openHelp(routeName),
     unreadCount: 0,
     isRefreshing: false,
@@ -70,6 +72,8 @@ export function SignedInChrome({ routeName, isTab = false, children }: ChromePro
   const chrome: ScreenChrome = {
     ...useBaseChrome(routeName, isTab),
     onSelectMode: selectMode,
+    onOpenInbox: () => navigation.navigate('Inbox', undefined, { pop: true }),
+    unreadCount: useUnreadCount(),
     onRefresh: () => syncLoop.requestSync(),
     isRefreshing: useSyncStatus().isRefreshing,
     banners: listStatusBanners(useAppStatus(), name => navigation.navigate(name)),

@@ -12,6 +12,8 @@ import {
 } from '../features/onboarding';
 import { recordScreens } from '../features/records';
 import { regularStayScreens } from '../features/regularStays';
+import { reminderScreens } from '../features/reminders';
+import { safetyScreens, signedInSafetyScreens } from '../features/safety';
 import { settingsScreens } from '../features/settings';
 import { subscriptionScreens } from '../features/subscription';
 import { taskScreens, WeekScreen } from '../features/tasks';
@@ -23,11 +25,17 @@ import type { RouteName, ScreenProps } from './types';
 export type ScreenGroup = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
 
 export const SCREEN_GROUPS = {
-  signedOut: { ...signInScreens },
-  withoutHousehold: { ...householdSetupScreens },
-  storageFailed: { Startup: StorageFailureScreen },
-  firstSync: { Startup: FirstSyncScreen },
-  unsubscribed: { ...subscriptionScreens, ...settingsScreens, Join: JoinScreen },
+  signedOut: { ...signInScreens, ...safetyScreens },
+  withoutHousehold: { ...householdSetupScreens, ...safetyScreens },
+  storageFailed: { Startup: StorageFailureScreen, ...safetyScreens },
+  firstSync: { Startup: FirstSyncScreen, ...safetyScreens },
+  unsubscribed: {
+    ...subscriptionScreens,
+    ...settingsScreens,
+    ...signedInSafetyScreens,
+    Join: JoinScreen,
+    ReminderSettings: reminderScreens.ReminderSettings,
+  },
   tabs: {
     Week: WeekScreen,
     Money: moneyScreens.Money,
@@ -43,7 +51,9 @@ export const SCREEN_GROUPS = {
     ...moneyScreens,
     ...recordScreens,
     ...regularStayScreens,
+    ...reminderScreens,
     ...settingsScreens,
+    ...signedInSafetyScreens,
     ...subscriptionScreens,
     ...taskScreens,
     ...travelScreens,

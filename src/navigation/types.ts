@@ -10,6 +10,8 @@ import type { MoreRouteParams } from '../features/more';
 import type { OnboardingRouteParams } from '../features/onboarding';
 import type { RecordRouteParams } from '../features/records';
 import type { RegularStayRouteParams } from '../features/regularStays';
+import type { ReminderRouteParams } from '../features/reminders';
+import type { SafetyRouteParams } from '../features/safety';
 import type { SettingsRouteParams } from '../features/settings';
 import type { SubscriptionRouteParams } from '../features/subscription';
 import type { TaskRouteParams } from '../features/tasks';
@@ -23,6 +25,8 @@ export type FeatureRouteParams = AwayRouteParams &
   OnboardingRouteParams &
   RecordRouteParams &
   RegularStayRouteParams &
+  ReminderRouteParams &
+  SafetyRouteParams &
   SettingsRouteParams &
   SubscriptionRouteParams &
   TaskRouteParams &

@@ -1,4 +1,5 @@
 export interface AppLifecycle {
+  isForeground: () => boolean;
   /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscribe function. */
   onChange: (listener: (isForeground: boolean) => void) => () => void;
 }

@@ -3,6 +3,7 @@ import { createId } from '../../domain/core/ids';
 import type { Mutate } from '../../domain/mutations';
 import { ApiClient, type ApiCall } from '../api/ApiClient';
 import { createNetworkError } from '../api/apiErrors';
+import { ReminderScheduler } from '../reminders/ReminderScheduler';
 import type { Services } from '../services/services';
 import { LocalDatabase } from '../sync/LocalDatabase';
 import { purgeArea } from '../sync/personStorage';
@@ -21,6 +22,7 @@ export type SessionServices = Pick<
   | 'fileStorage'
   | 'httpClient'
   | 'keyValueStorage'
+  | 'push'
   | 'secureStorage'
   | 'sharing'
 >;
@@ -34,6 +36,7 @@ export class PersonSession {
   readonly database: LocalDatabase;
   readonly syncLoop: SyncLoop;
   readonly photos: PhotoStore;
+  readonly reminders: ReminderScheduler;
   private readonly photoSyncLoop: PhotoSyncLoop;
   private readonly services: SessionServices;
   private cleanups: (() => void)[] = [];
@@ -46,14 +49,23 @@ export class PersonSession {
     this.syncLoop = new SyncLoop(this.api, this.database, this.queryClient);
     this.photos = new PhotoStore(personId, services, this.database, this.queryClient);
     this.photoSyncLoop = new PhotoSyncLoop(this, this.queryClient);
+    this.reminders = new ReminderScheduler(personId, services, this.database);
   }
 
   async start(onUnauthenticated: () => void): Promise<void> {
     await this.database.open();
     await this.photos.open();
-    const clockTimer = setInterval(() => void this.database.checkClock(), CLOCK_CHECK_INTERVAL_MS);
+    const clockTimer = setInterval(() => {
+      void this.database.checkClock();
+      this.reminders.checkForChanges();
+    }, CLOCK_CHECK_INTERVAL_MS);
     this.cleanups = [
       () => clearInterval(clockTimer),
+      this.queryClient.getQueryCache().subscribe(({ type }) => {
+        if (type === 'updated') {
+          this.reminders.checkForChanges();
+        }
+      }),
       this.services.connectivity.onChange(isOnline => {
         this.syncLoop.setOnline(isOnline);
         this.photoSyncLoop.requestTransfers();
@@ -62,8 +74,11 @@ export class PersonSession {
         void this.database.checkClock();
         this.syncLoop.setForeground(isForeground);
         this.photoSyncLoop.requestTransfers();
+        // Timers stop in the background, and permissions can change there.
+        void this.reminders.refreshReminders();
       }),
     ];
+    this.reminders.checkForChanges();
     void this.photoSyncLoop.run();
     void this.syncLoop.run().then(outcome => {
       if (outcome === 'unauthenticated') {
@@ -76,7 +91,14 @@ export class PersonSession {
     this.cleanups.forEach(cleanup => cleanup());
     this.syncLoop.stop();
     this.photoSyncLoop.stop();
-    await Promise.all([this.database.close(), this.photos.close()]);
+    await Promise.all([this.database.close(), this.photos.close(), this.reminders.close()]);
+  }
+
+  /** Runs one sync, whether or not it succeeds, and then schedules the coming reminders. */
+  async syncInBackground(): Promise<void> {
+    this.syncLoop.setForeground(this.services.appLifecycle.isForeground());
+    await Promise.all([this.syncLoop.requestSync(), this.database.checkClock()]);
+    await this.reminders.refreshReminders();
   }
 
   /** Removes what the server also holds. Call it after `stop`. */

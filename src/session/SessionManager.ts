@@ -39,9 +39,13 @@ export class SessionManager {
     return new ApiClient(this.services.httpClient, this.token);
   }
 
-  /** Opens the stored session, if there is one. It needs no connection. */
+  /** Opens the stored session, if there is one and no earlier call has. It needs no connection. */
   restoreSession(): Promise<void> {
     return this.queue.enqueue(async () => {
+      const { status } = this.store.getState();
+      if (status !== 'loading' && status !== 'storageFailed') {
+        return;
+      }
       try {
         const storedCredentials = await this.services.secureStorage.getItem(CREDENTIALS_KEY);
         if (storedCredentials === null) {
@@ -53,6 +57,13 @@ export class SessionManager {
         this.store.setState({ status: 'storageFailed' }, true);
       }
     });
+  }
+
+  async syncInBackground(): Promise<void> {
+    await this.restoreSession();
+    await this.session?.syncInBackground();
+    // The purge that follows a 401 must end before the system suspends the app.
+    await this.queue.enqueue(() => Promise.resolve());
   }
 
   signIn(credentials: SessionCredentials): Promise<void> {
@@ -130,6 +141,7 @@ export class SessionManager {
   /** After a revocation the unsent edits stay until the same person signs in again. */
   private async endSession({ wasRevoked }: { wasRevoked: boolean }): Promise<void> {
     await this.session?.stop();
+    await this.services.push.cancelAllReminders();
     await this.session?.purgeCachedData();
     if (!wasRevoked) {
       await this.session?.purgeUnsentData();

@@ -4,11 +4,15 @@ import { useStore } from 'zustand';
 import { useServices } from '../services/ServicesContext';
 import { createQueryClient } from '../sync/queryCache';
 import { PersonSessionContext, SessionManagerContext } from './sessionContexts';
-import { SessionManager } from './SessionManager';
+import type { SessionManager } from './SessionManager';
 
-export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
-  const services = useServices();
-  const [sessionManager] = useState(() => new SessionManager(services));
+interface SessionProviderProps {
+  sessionManager: SessionManager;
+  children: ReactNode;
+}
+
+export function SessionProvider({ sessionManager, children }: SessionProviderProps): ReactElement {
+  const { appLifecycle } = useServices();
   const [signedOutQueryClient] = useState(createQueryClient);
   const session = useStore(sessionManager.store, state =>
     state.status === 'signedIn' ? state.session : null,
@@ -16,8 +20,13 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
 
   useEffect(() => {
     void sessionManager.restoreSession();
-    return () => void sessionManager.close();
-  }, [sessionManager]);
+    // iOS can launch the app for a background sync while the phone, and so the keychain, is locked.
+    return appLifecycle.onChange(isForeground => {
+      if (isForeground) {
+        void sessionManager.restoreSession();
+      }
+    });
+  }, [appLifecycle, sessionManager]);
 
   return (
     <SessionManagerContext value={sessionManager}>

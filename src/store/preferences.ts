@@ -9,9 +9,15 @@ const STORAGE_KEY = 'v1/preferences';
 export interface Preferences {
   mode: AppMode;
   colorScheme: ColorScheme | 'system';
+  /** The country whose emergency numbers Safety shows, or null for the household's. */
+  visitedCountry: string | null;
 }
 
-export const usePreferences = create<Preferences>(() => ({ mode: 'home', colorScheme: 'system' }));
+export const usePreferences = create<Preferences>(() => ({
+  mode: 'home',
+  colorScheme: 'system',
+  visitedCountry: null,
+}));
 
 export async function loadPreferences(storage: KeyValueStorage): Promise<void> {
   const [storedValue] = await readValues(storage, [STORAGE_KEY]);

@@ -52,6 +52,14 @@ export async function insertNotice(
   now: Date,
 ): Promise<void> {
   await store.insertRows('notifications', [
-    { ...notice, id: createId(), deliveredAt: now.toISOString(), readAt: null },
+    {
+      ...notice,
+      id: createId(),
+      sourceDate: null,
+      subjectIds: [],
+      dueAt: null,
+      deliveredAt: now.toISOString(),
+      readAt: null,
+    },
   ]);
 }

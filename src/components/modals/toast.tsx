@@ -7,7 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { describeError } from '../../i18n/errorMessages';
 import { createThemedStyles, floatingShadow, minHeight, radius, spacing } from '../../theme';
 import { Button, type Action } from '../ui/Button';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconDefinition } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const SHORT_VISIBILITY_MS = 2_500;
@@ -15,12 +15,12 @@ const LONG_VISIBILITY_MS = 7_000;
 // Keeps the tab bar, the floating button and Save reachable.
 const BOTTOM_CLEARANCE = 148;
 
-export function showToast(message: string, action?: Action): void {
+export function showToast(message: string, action?: Action, icon?: IconDefinition): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'success',
     text1: message,
-    props: { action },
+    props: { action, icon },
     visibilityTime: action ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
   });
 }
@@ -32,12 +32,12 @@ export function showErrorToast(error: unknown): void {
   Toast.show({ type: 'error', text1: message, props: {}, visibilityTime: LONG_VISIBILITY_MS });
 }
 
-type ToastCardProps = ToastConfigParams<{ action?: Action }>;
+type ToastCardProps = ToastConfigParams<{ action?: Action; icon?: IconDefinition }>;
 
 function ToastCard({
   type,
   text1,
-  props: { action },
+  props: { action, icon = faCircleCheck },
   isVisible,
   hide,
 }: ToastCardProps): ReactElement {
@@ -47,7 +47,7 @@ function ToastCard({
       {type === 'error' ? (
         <Icon icon={faCircleExclamation} color="danger" />
       ) : (
-        <Icon icon={faCircleCheck} color="success" />
+        <Icon icon={icon} color="success" />
       )}
       <Text variant="label" style={styles.message}>
         {text1}

@@ -4,6 +4,7 @@ import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import { faHeartPulse } from '@fortawesome/free-solid-svg-icons/faHeartPulse';
+import { faKitMedical } from '@fortawesome/free-solid-svg-icons/faKitMedical';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
@@ -50,6 +51,7 @@ const MENU_GROUPS: MenuGroup[] = [
       { routeName: 'Records', icon: faFolderOpen, mode: 'travel' },
     ],
   },
+  { name: 'safety', rows: [{ routeName: 'Safety', icon: faKitMedical, tone: 'danger' }] },
   {
     name: 'household',
     rows: [

@@ -4,7 +4,8 @@ import { TaskEditorScreen } from './screens/TaskEditorScreen';
 export { WeekScreen } from './screens/WeekScreen';
 
 export type TaskRouteParams = {
-  Week: undefined;
+  /** `occurrence` opens that item's sheet, if This Week lists it. */
+  Week: { occurrence?: { seriesId: string; dueDate: string } } | undefined;
   AllTasks: undefined;
   /** `taskId` can name any version of the task. */
   TaskEditor: { taskId?: string };

@@ -1,3 +1,4 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faCircleHalfStroke } from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
@@ -39,7 +40,9 @@ interface SettingsViewProps {
   isAlone: boolean;
   colorScheme: Preferences['colorScheme'];
   onColorSchemeChange: (colorScheme: Preferences['colorScheme']) => void;
-  onOpen: (routeName: Exclude<keyof SettingsRouteParams, 'AccountCode'> | 'Paywall') => void;
+  onOpen: (
+    routeName: Exclude<keyof SettingsRouteParams, 'AccountCode'> | 'Paywall' | 'ReminderSettings',
+  ) => void;
   onExport: () => Promise<void>;
   onSignOut: () => void;
 }
@@ -56,7 +59,7 @@ export function SettingsView({
   onExport,
   onSignOut,
 }: SettingsViewProps): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'reminders']);
   const isReadOnly = useIsReadOnly();
   const isOwner = person.role === 'owner';
   return (
@@ -83,6 +86,11 @@ export function SettingsView({
               icon={faMobileScreen}
               title={t('devices.title')}
               onPress={() => onOpen('Devices')}
+            />
+            <Row
+              icon={faBell}
+              title={t('reminders:settings.title')}
+              onPress={() => onOpen('ReminderSettings')}
             />
             <SelectRow
               icon={faCircleHalfStroke}

@@ -12,6 +12,7 @@ export default {
     today: TODAY,
     crew: CREW,
     canEditTask: true,
+    onComplete: ignoreEvent,
     onSkip: ignoreEvent,
     onRestore: ignoreEvent,
     onReassign: ignoreEvent,

@@ -1,3 +1,4 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faForwardStep } from '@fortawesome/free-solid-svg-icons/faForwardStep';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
@@ -12,6 +13,7 @@ interface OccurrenceActionsProps {
   item: WeekItem;
   crew: Person[];
   canEditTask: boolean;
+  onComplete: (item: WeekItem) => void;
   onSkip: (item: WeekItem) => void;
   onRestore: (item: WeekItem) => void;
   /** A `personId` of `null` undoes a reassignment. */
@@ -24,6 +26,7 @@ function OccurrenceActions({
   item,
   crew,
   canEditTask,
+  onComplete,
   onSkip,
   onRestore,
   onReassign,
@@ -53,6 +56,14 @@ function OccurrenceActions({
         />
       )}
       <RowGroup>
+        {status === 'pending' && (
+          <Row
+            icon={faCheck}
+            title={t('occurrence.complete')}
+            trailing={null}
+            onPress={() => runAndClose(() => onComplete(item))}
+          />
+        )}
         {status === 'pending' && isTakenOver && (
           <Row
             icon={faRotateLeft}

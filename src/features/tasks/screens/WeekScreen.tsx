@@ -1,14 +1,16 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { canEditSeries } from '../../../../domain/tasks/permissions';
 import { listVersions } from '../../../../domain/tasks/series';
 import { buildWeek, type WeekItem } from '../../../../domain/tasks/week';
 import type { ScreenProps } from '../../../navigation/types';
 import { useActor, useCrew, useTable, useToday } from '../../../sync/hooks';
+import { ReminderBanner } from '../../reminders';
 import { OccurrenceSheet } from '../components/OccurrenceSheet';
+import { findLinkedItem } from '../findLinkedItem';
 import { useWeekActions } from '../hooks/useWeekActions';
 import { WeekView } from './WeekScreen.view';
 
-export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactElement {
+export function WeekScreen({ navigation, route }: ScreenProps<'Week'>): ReactElement {
   const actor = useActor();
   const crew = useCrew();
   const today = useToday();
@@ -25,10 +27,20 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactElement {
     [tasks, taskOccurrences, absences, today, selectedPersonId],
   );
 
+  const linkedOccurrence = route.params?.occurrence;
+  useEffect(() => {
+    if (linkedOccurrence !== undefined) {
+      const wholeWeek = buildWeek({ tasks, taskOccurrences, absences }, today, null);
+      setOpenItem(findLinkedItem(wholeWeek, linkedOccurrence, actor.personId, crew));
+      navigation.setParams({ occurrence: undefined });
+    }
+  }, [linkedOccurrence, tasks, taskOccurrences, absences, today, actor.personId, crew, navigation]);
+
   return (
     <>
       <WeekView
         week={week}
+        reminderBanner={<ReminderBanner />}
         today={today}
         timezone={actor.timezone}
         crew={crew}
@@ -49,6 +61,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactElement {
           openItem !== null &&
           canEditSeries(listVersions(tasks, openItem.task.seriesId), actor, crew)
         }
+        onComplete={item => actions.setItemChecked(item, true)}
         onSkip={actions.skipItem}
         onRestore={actions.reopenItem}
         onReassign={actions.reassignItem}

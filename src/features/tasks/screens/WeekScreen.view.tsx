@@ -2,7 +2,7 @@ import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faSuitcaseRolling } from '@fortawesome/free-solid-svg-icons/faSuitcaseRolling';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '../../../../domain/core/lists';
 import type { Person } from '../../../../domain/crew/rows';
@@ -34,6 +34,7 @@ import { formatNames } from '../describeTask';
 
 interface WeekViewProps extends Omit<WeekItemRowProps, 'item'> {
   week: Week;
+  reminderBanner?: ReactNode;
   crew: Person[];
   selectedPersonId: string | null;
   onSelectPerson: (personId: string | null) => void;
@@ -50,6 +51,7 @@ interface WeekRow {
 
 export function WeekView({
   week,
+  reminderBanner,
   crew,
   selectedPersonId,
   onSelectPerson,
@@ -116,6 +118,7 @@ export function WeekView({
               title={t('week.title')}
               subtitle={formatDateRange(today, getWeekEndDate(today), today, 'dddd D')}
             />
+            {reminderBanner}
             {crew.length > 1 && (
               <PersonFilter
                 persons={crew}

@@ -1,0 +1,25 @@
+import { deleteMatchingRows, type Store } from '../core/store';
+import type { Reminder, ReminderSource } from '../reminders/reminder';
+import type { Notification } from './rows';
+
+const RETENTION_DURATION_MS = 30 * 24 * 60 * 60 * 1_000;
+
+export type ReminderNotification = Notification & ReminderSource & { dueAt: string };
+
+export function isReminderNotification(row: Notification): row is ReminderNotification {
+  return row.dueAt !== null;
+}
+
+/** `deliveredAt` is the time at which the phone rings, even if the server inserts the row later. */
+export function buildReminderNotification({
+  deliverAt,
+  important,
+  ...fields
+}: Reminder): ReminderNotification {
+  return { ...fields, deliveredAt: deliverAt, readAt: null };
+}
+
+export function deleteExpiredNotifications(store: Store, now: Date): Promise<void> {
+  const expiredAt = new Date(now.getTime() - RETENTION_DURATION_MS).toISOString();
+  return deleteMatchingRows(store, 'notifications', { deliveredAt: { lte: expiredAt } });
+}
