@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { groupBy } from '../domain/core/lists';
+import holidays from '../domain/holidays/australia.json';
 
 // Lists the works in the release bundle for the About screen. Run `npm run bundle` first.
 
@@ -18,7 +19,7 @@ const BUNDLED_ASSETS: Work[] = [
   {
     name: 'Public holiday dates',
     type: 'CC BY-SA 4.0',
-    text: 'Adapted, with corrections, from the data of date-holidays by commenthol and contributors (https://github.com/commenthol/date-holidays), under CC BY-SA 4.0 (https://creativecommons.org/licenses/by-sa/4.0/).',
+    text: holidays.attribution,
   },
 ];
 

@@ -11,6 +11,7 @@ import { TEST_LOGINS } from '../testLogins';
 import { DEMO_TIMEZONE, type DemoHousehold } from './demoHousehold';
 import { seedInbox } from './seedInbox';
 import { seedMoney } from './seedMoney';
+import { seedCalendar } from './seedCalendar';
 import { seedRecords } from './seedRecords';
 import { seedRegularStays } from './seedRegularStays';
 import { seedTasks } from './seedTasks';
@@ -45,6 +46,7 @@ export async function seedDemoHousehold(server: FakedServer): Promise<void> {
   };
 
   await seedMoney(household);
+  await seedCalendar(household);
   await seedRecords(household);
   await seedTasks(household);
   await seedRegularStays(household);

@@ -1,4 +1,6 @@
+import { toEventPeriod, type EventPeriod } from '../../domain/calendar/schedule';
 import { createId } from '../../domain/core/ids';
+import { addDays } from '../../domain/dates/calendarDates';
 import type { MutationInput } from '../../domain/mutations';
 import type { TestClient } from './TestClient';
 
@@ -17,4 +19,18 @@ export async function addEvent(
     id,
   });
   return id;
+}
+
+/** Sydney times. An `endTime` before `startTime` falls on the next day. */
+export function buildTimedPeriod(
+  startDate: string,
+  startTime: string,
+  endTime: string,
+): EventPeriod {
+  const endDate = endTime < startTime ? addDays(startDate, 1) : startDate;
+  return toEventPeriod({ startDate, endDate, times: { startTime, endTime } }, 'Australia/Sydney');
+}
+
+export function buildAllDayPeriod(start: string, end = start): EventPeriod & { allDay: true } {
+  return { allDay: true, start, end };
 }
