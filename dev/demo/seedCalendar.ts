@@ -1,8 +1,7 @@
 import { addDays, getIsoWeekday } from '../../domain/dates/calendarDates';
+import { DAY_MINUTES } from '../../domain/dates/zonedTime';
 import { addEvent, buildAllDayPeriod, buildTimedPeriod } from '../harness/events';
 import type { DemoHousehold } from './demoHousehold';
-
-const DAY_MINUTES = 24 * 60;
 
 async function seedRepeatingEvents({ sam, jo, mia, leoId, today }: DemoHousehold): Promise<void> {
   const lastSunday = addDays(today, -getIsoWeekday(today));

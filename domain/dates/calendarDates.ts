@@ -4,12 +4,26 @@ import moment from 'moment';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export function toUtcMidnight(date: string): Date {
-  return new Date(`${date}T00:00:00Z`);
+// A month of events formats the same few dates thousands of times.
+const datesByDayNumber = new Map<number, string>();
+
+/** The epoch time of midnight UTC on `date`. */
+export function toEpochMs(date: string): number {
+  return Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, getDayOfMonth(date));
 }
 
-export function toUtcDate(instant: Date): string {
-  return instant.toISOString().slice(0, 10);
+export function toUtcMidnight(date: string): Date {
+  return new Date(toEpochMs(date));
+}
+
+export function toUtcDate(instant: Date | number): string {
+  const dayNumber = Math.floor(Number(instant) / DAY_MS);
+  let date = datesByDayNumber.get(dayNumber);
+  if (date === undefined) {
+    date = new Date(instant).toISOString().slice(0, 10);
+    datesByDayNumber.set(dayNumber, date);
+  }
+  return date;
 }
 
 export function toUtcMoment(date: string): moment.Moment {
@@ -17,7 +31,7 @@ export function toUtcMoment(date: string): moment.Moment {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return toUtcDate(new Date(toUtcMidnight(date).getTime() + dayCount * DAY_MS));
+  return toUtcDate(toEpochMs(date) + dayCount * DAY_MS);
 }
 
 /** Clamps to the end of a shorter month. */
@@ -27,12 +41,12 @@ export function addMonths(date: string, monthCount: number): string {
 
 /** Negative when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate: string, toDate: string): number {
-  return (toUtcMidnight(toDate).getTime() - toUtcMidnight(fromDate).getTime()) / DAY_MS;
+  return (toEpochMs(toDate) - toEpochMs(fromDate)) / DAY_MS;
 }
 
 /** 1 is Monday and 7 is Sunday. */
 export function getIsoWeekday(date: string): number {
-  return toUtcMoment(date).isoWeekday();
+  return toUtcMidnight(date).getUTCDay() || 7;
 }
 
 export function getMonthStart(date: string): string {

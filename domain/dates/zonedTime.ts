@@ -1,8 +1,10 @@
 import moment from 'moment-timezone';
-import { toUtcDate } from './calendarDates';
+import { toEpochMs, toUtcDate } from './calendarDates';
 
 const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 24 * 60;
 
+const zonesByName = new Map<string, moment.MomentZone>();
 let knownTimezones: Set<string> | null = null;
 
 export function isKnownTimezone(timezone: string): boolean {
@@ -12,25 +14,36 @@ export function isKnownTimezone(timezone: string): boolean {
 
 // Using a zone's offsets directly costs a fraction of building a moment in that zone.
 function getZone(timezone: string): moment.MomentZone {
-  const zone = moment.tz.zone(timezone);
+  const zone = zonesByName.get(timezone) ?? moment.tz.zone(timezone);
   if (zone === null) {
     throw new Error(`timezone (${timezone}) must be an IANA time zone`);
   }
+  zonesByName.set(timezone, zone);
   return zone;
 }
 
-/** Returns a `Date` whose UTC fields are what the clocks of `timezone` show at `instant`. */
-function toWallClock(instant: string | Date, timezone: string): Date {
-  const epochMs = new Date(instant).getTime();
-  return new Date(epochMs - getZone(timezone).utcOffset(epochMs) * MINUTE_MS);
+/** Shifts `instant` so that its UTC date and time are what the clocks of `timezone` show. */
+function toWallClockMs(instant: string | Date, timezone: string): number {
+  const epochMs = typeof instant === 'string' ? Date.parse(instant) : instant.getTime();
+  return epochMs - getZone(timezone).utcOffset(epochMs) * MINUTE_MS;
+}
+
+function padTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
+function toUtcTime(epochMs: number): string {
+  const minuteCount = Math.floor(epochMs / MINUTE_MS);
+  const minuteOfDay = minuteCount - Math.floor(minuteCount / DAY_MINUTES) * DAY_MINUTES;
+  return `${padTwoDigits(Math.floor(minuteOfDay / 60))}:${padTwoDigits(minuteOfDay % 60)}`;
 }
 
 export function getLocalDate(instant: string | Date, timezone: string): string {
-  return toUtcDate(toWallClock(instant, timezone));
+  return toUtcDate(toWallClockMs(instant, timezone));
 }
 
 export function getLocalTime(instant: string | Date, timezone: string): string {
-  return toWallClock(instant, timezone).toISOString().slice(11, 16);
+  return toUtcTime(toWallClockMs(instant, timezone));
 }
 
 /**
@@ -38,6 +51,8 @@ export function getLocalTime(instant: string | Date, timezone: string): string {
  * earlier instant.
  */
 export function toInstant(date: string, time: string, timezone: string): string {
-  const wallClockMs = Date.parse(`${date}T${time}Z`);
-  return new Date(wallClockMs + getZone(timezone).parse(wallClockMs) * MINUTE_MS).toISOString();
+  const minuteOfDay = Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+  const wallClockMs = toEpochMs(date) + minuteOfDay * MINUTE_MS;
+  const epochMs = wallClockMs + getZone(timezone).parse(wallClockMs) * MINUTE_MS;
+  return `${toUtcDate(epochMs)}T${toUtcTime(epochMs)}:00.000Z`;
 }

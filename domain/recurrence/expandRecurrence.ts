@@ -6,6 +6,7 @@ import {
   toUtcMidnight,
   toUtcMoment,
 } from '../dates/calendarDates';
+import { expandFixedPeriodRule, isFixedPeriodRule } from './fixedPeriodRules';
 import { parseRecurrenceRule, type Recurrence } from './recurrenceRule';
 
 export interface RecurrenceRange extends Recurrence {
@@ -64,6 +65,9 @@ export function expandRecurrence({
   }
   if (rrule === null) {
     return startDate >= fromDate ? [startDate] : [];
+  }
+  if (isFixedPeriodRule(rrule)) {
+    return expandFixedPeriodRule(rrule, startDate, fromDate, toDate);
   }
   const rule = new RRule(advanceStart(RRule.parseString(rrule), startDate, fromDate), true);
   return rule.between(toUtcMidnight(fromDate), toUtcMidnight(toDate), true).map(toUtcDate);

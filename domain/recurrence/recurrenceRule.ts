@@ -60,7 +60,7 @@ export function getUntilDate(rrule: string): string | null {
     : `${until.slice(0, 4)}-${until.slice(4, 6)}-${until.slice(6, 8)}`;
 }
 
-function isSupportedRule(rrule: string): boolean {
+export function isSupportedRule(rrule: string): boolean {
   const parts = rrule.split(';');
   const partNames = new Set(parts.map(part => part.split('=')[0]));
   const dayParts = parts.filter(part => part.startsWith('BY')).sort();
