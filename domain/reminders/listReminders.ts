@@ -68,7 +68,6 @@ export function listReminders(
     .map(person => person.id);
   const scope: CandidateScope = {
     ...getDueDateRange(recipient, household, window),
-    recipientId,
     subjectIds: [recipientId, ...managedIds.sort()],
   };
   const candidates = [

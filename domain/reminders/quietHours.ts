@@ -1,19 +1,19 @@
 import { addDays } from '../dates/calendarDates';
 import { getLocalDate, getLocalTime, toInstant } from '../dates/zonedTime';
 
-export interface QuietHours {
+interface QuietHours {
   quietStart: string;
   quietEnd: string;
 }
 
-export interface DeliveryRules extends QuietHours {
+interface DeliveryRules extends QuietHours {
   timezone: string;
   important: boolean;
   allowImportant: boolean;
 }
 
 /** Quiet hours include their start, exclude their end, and are off when both are equal. */
-export function isQuietTime(time: string, { quietStart, quietEnd }: QuietHours): boolean {
+function isQuietTime(time: string, { quietStart, quietEnd }: QuietHours): boolean {
   return quietStart <= quietEnd
     ? time >= quietStart && time < quietEnd
     : time >= quietStart || time < quietEnd;

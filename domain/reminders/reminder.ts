@@ -33,7 +33,6 @@ export interface ReminderCandidate extends ReminderSource {
 
 /** Selects one recipient's candidates. The dates are inclusive, in `timezone`. */
 export interface CandidateScope {
-  recipientId: string;
   /** The recipient and the persons in their care. */
   subjectIds: readonly string[];
   timezone: string;

@@ -96,7 +96,7 @@ const SOURCE_DESCRIBERS = {
   medication: describeRecord,
 };
 
-function describeSubjects(
+export function describeSubjects(
   { recipientId, subjectIds }: ReminderNotification,
   { tables }: ReminderTextContext,
 ): string | null {
@@ -114,18 +114,21 @@ export function describeReminder(
   reminder: ReminderNotification,
   context: ReminderTextContext,
 ): SourceText | null {
-  const text = SOURCE_DESCRIBERS[reminder.kind](reminder, context);
-  return text && { ...text, detail: joinDetails(text.detail, describeSubjects(reminder, context)) };
+  return SOURCE_DESCRIBERS[reminder.kind](reminder, context);
 }
 
-/** States the original time of a reminder that quiet hours held. */
 export function describeHold(
-  { dueAt, deliveredAt }: ReminderNotification,
+  { kind, dueAt, deliveredAt }: ReminderNotification,
   timezone: string,
+  isDetailShown: boolean,
 ): string | null {
-  return deliveredAt > dueAt
-    ? i18n.t('reminders:held', { time: formatInstantTime(dueAt, timezone) })
-    : null;
+  if (deliveredAt <= dueAt) {
+    return null;
+  }
+  // The detail of a task or a dose already states the original time.
+  return isDetailShown && (kind === 'task' || kind === 'medication')
+    ? i18n.t('reminders:held')
+    : i18n.t('reminders:heldFrom', { time: formatInstantTime(dueAt, timezone) });
 }
 
 /** The text is for the lock screen at the instant `at`, so it says nothing of a private source. */
@@ -137,22 +140,19 @@ export function buildPushReminder(
 ): PushReminder {
   const { id, recipientId, important, kind, sourceId, sourceDate } = reminder;
   const notification = buildReminderNotification(reminder);
-  const text = describeReminder(notification, {
-    tables,
-    timezone,
-    today: getLocalDate(at, timezone),
-  });
-  const { title, detail } =
-    text === null || text.isPrivate
-      ? { title: i18n.t(`reminders:kinds.${kind}`), detail: i18n.t('reminders:privateDetail') }
-      : text;
+  const context = { tables, timezone, today: getLocalDate(at, timezone) };
+  const text = describeReminder(notification, context);
+  const isShown = text !== null && !text.isPrivate;
+  const details = isShown
+    ? [text.detail, describeSubjects(notification, context)]
+    : [i18n.t('reminders:privateDetail')];
   return {
     reminderId: id,
     personId: recipientId,
     at,
     important,
-    title,
-    body: joinDetails(detail, describeHold(notification, timezone)),
+    title: isShown ? text.title : i18n.t(`reminders:kinds.${kind}`),
+    body: joinDetails(...details, describeHold(notification, timezone, isShown)),
     source: { kind, sourceId, sourceDate },
   };
 }

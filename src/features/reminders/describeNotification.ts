@@ -4,13 +4,15 @@ import { i18n } from '../../i18n';
 import {
   describeHold,
   describeReminder,
+  describeSubjects,
   type ReminderTextContext,
 } from '../../reminders/describeReminder';
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   detail: string;
-  holdText: string | null;
+  /** Whom it is for, and whether quiet hours held it. */
+  notes: string[];
   isSourceMissing: boolean;
 }
 
@@ -23,7 +25,10 @@ export function describeNotification(
     return {
       title: text?.title ?? i18n.t(`reminders:kinds.${notification.kind}`),
       detail: text?.detail ?? i18n.t('missing.message'),
-      holdText: describeHold(notification, context.timezone),
+      notes: [
+        text && describeSubjects(notification, context),
+        describeHold(notification, context.timezone, text !== null),
+      ].filter(note => note !== null),
       isSourceMissing: text === null,
     };
   }
@@ -33,7 +38,7 @@ export function describeNotification(
   return {
     title: i18n.t(`reminders:notices.${kind}.title`, { name }),
     detail: i18n.t(`reminders:notices.${kind}.detail`, { name }),
-    holdText: null,
+    notes: [],
     isSourceMissing: false,
   };
 }

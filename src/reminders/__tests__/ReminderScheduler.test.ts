@@ -1,5 +1,6 @@
 import { deliverNextReminder } from '../../../dev/fakes/fakePush';
 import { setUpTestPhones, setUpTestServer } from '../../../dev/harness/__tests__/fixtures';
+import { addEvent } from '../../../dev/harness/events';
 import {
   addManagedPerson,
   createOwner,
@@ -105,7 +106,16 @@ describe('scheduling', () => {
 describe('lock-screen text', () => {
   it("states a held reminder's original time", async () => {
     const { phone } = await openPhoneWithTask({ reminderTime: '23:00' });
-    expect(getScheduled(phone)[0].body).toBe('Yesterday, 11:00 pm · Held from 11:00 pm');
+    expect(getScheduled(phone)[0].body).toBe('Yesterday, 11:00 pm · Held for quiet hours');
+  });
+
+  it('gives only the original time of a held private event', async () => {
+    const phone = await openPhone(await createOwner(server));
+    const period = { start: '2027-01-11T20:00:00Z', end: '2027-01-11T21:00:00Z' };
+    await addEvent(phone, { ...period, visibility: 'private', reminderMinutes: 30 });
+    expect(await refreshScheduled(phone)).toMatchObject([
+      { title: 'Calendar reminder', body: 'Open Homeroam to see it · Held from 6:30 am' },
+    ]);
   });
 
   it('follows a new title', async () => {

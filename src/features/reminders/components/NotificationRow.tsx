@@ -44,17 +44,14 @@ export function NotificationRow({
   onMarkRead,
 }: NotificationRowProps): ReactElement {
   const { t } = useTranslation('reminders');
-  const { title, detail, holdText, isSourceMissing } = describeNotification(notification, context);
+  const { title, detail, notes, isSourceMissing } = describeNotification(notification, context);
   const isUnread = notification.readAt === null;
   const canOpen = isReminderNotification(notification)
     ? !isSourceMissing
     : getNoticeRoute(notification, isOwner) !== null;
-  const badges: BadgeProps[] = [];
+  const badges: BadgeProps[] = notes.map(label => ({ label, tone: 'neutral' }));
   if (isUnread) {
-    badges.push({ label: t('inbox.new') });
-  }
-  if (holdText !== null) {
-    badges.push({ label: holdText, tone: 'neutral' });
+    badges.unshift({ label: t('inbox.new') });
   }
 
   function handlePress(): void {

@@ -2,7 +2,7 @@ import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
-import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
+import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PERSON_DEFAULTS, type Person } from '../../../../domain/crew/rows';
@@ -72,7 +72,7 @@ export function ReminderSettingsView({
           )}
           {hasQuietHours && (
             <TimeRow
-              icon={faSun}
+              icon={faMugHot}
               label={t('settings.quietEnd')}
               value={quietEnd}
               onChange={time => onChange({ quietEnd: time })}
