@@ -33,3 +33,7 @@ body,
 * {
   scrollbar-width: none;
 }
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -34,7 +34,7 @@
 }
 .workbench h1,
 .workbench h2 {
-  margin: 0 0 8px;
+  margin: 0 0 6px;
   font:
     22px/28px 'PretendardStd-Bold',
     sans-serif;
@@ -44,8 +44,8 @@
   line-height: 20px;
 }
 .workbench section {
-  margin-top: 10px;
-  padding: 12px 16px;
+  margin-top: 8px;
+  padding: 10px 8px 4px 14px;
   border-radius: 16px;
   background: #fff;
 }
@@ -55,7 +55,7 @@
 }
 .workbench button {
   margin: 0 6px 6px 0;
-  padding: 5px 12px;
+  padding: 4px 10px;
   border: 1px solid #6b7280;
   border-radius: 16px;
   background: #fff;

@@ -62,7 +62,10 @@ export function listEventCandidates(tables: Tables, scope: CandidateScope): Remi
     }
     // The further day covers a lead time that spans the start of daylight saving.
     const toDate = addDays(scope.toDate, countLeadDays(leadMinutes) + 1);
-    return listEventOccurrences(events, { ...scope, toDate }).flatMap(occurrence => {
+    const ownEvents = events.filter(event =>
+      scope.subjectIds.some(id => id === event.ownerId || event.personIds.includes(id)),
+    );
+    return listEventOccurrences(ownEvents, { ...scope, toDate }).flatMap(occurrence => {
       const { event, date, start } = occurrence;
       return listRemindedPersonIds(event, tables.persons)
         .filter(personId => scope.subjectIds.includes(personId))

@@ -1,10 +1,14 @@
+import type { Tables } from '../../../domain/core/tables';
 import type { Person } from '../../../domain/crew/rows';
 import type { TaskOccurrence } from '../../../domain/tasks/rows';
-import type { Week, WeekItem } from '../../../domain/tasks/week';
+import { buildWeek, type WeekItem } from '../../../domain/tasks/week';
 
-/** Finds the date's item for the viewer or someone in their care, preferring one that is pending. */
+/**
+ * Finds the date's item for the viewer or someone in their care, preferring one that is pending.
+ * The date can precede today, as it does for a reminder that was held overnight.
+ */
 export function findLinkedItem(
-  week: Week,
+  tables: Pick<Tables, 'tasks' | 'taskOccurrences' | 'absences'>,
   { seriesId, dueDate }: Pick<TaskOccurrence, 'seriesId' | 'dueDate'>,
   viewerId: string,
   crew: readonly Person[],
@@ -12,11 +16,10 @@ export function findLinkedItem(
   const personIds = crew
     .filter(({ id, carerId }) => (carerId ?? id) === viewerId)
     .map(({ id }) => id);
-  const items = [...week.overdueItems, ...week.days.flatMap(day => day.items)].filter(item =>
-    item.occurrences.some(
-      row =>
-        row.seriesId === seriesId && row.dueDate === dueDate && personIds.includes(row.assigneeId),
-    ),
+  const [day] = buildWeek(tables, dueDate, null).days;
+  const items = (day?.items ?? []).filter(
+    ({ task, occurrences }) =>
+      task.seriesId === seriesId && occurrences.some(row => personIds.includes(row.assigneeId)),
   );
   return items.find(item => item.occurrence.status === 'pending') ?? items[0] ?? null;
 }

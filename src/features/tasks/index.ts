@@ -4,7 +4,7 @@ import { TaskEditorScreen } from './screens/TaskEditorScreen';
 export { WeekScreen } from './screens/WeekScreen';
 
 export type TaskRouteParams = {
-  /** `occurrence` opens that item's sheet, if This Week lists it. */
+  /** `occurrence` opens that item's sheet. */
   Week: { occurrence?: { seriesId: string; dueDate: string } } | undefined;
   AllTasks: undefined;
   /** `taskId` can name any version of the task. */

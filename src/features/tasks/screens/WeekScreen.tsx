@@ -30,11 +30,11 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>): ReactEle
   const linkedOccurrence = route.params?.occurrence;
   useEffect(() => {
     if (linkedOccurrence !== undefined) {
-      const wholeWeek = buildWeek({ tasks, taskOccurrences, absences }, today, null);
-      setOpenItem(findLinkedItem(wholeWeek, linkedOccurrence, actor.personId, crew));
+      const tables = { tasks, taskOccurrences, absences };
+      setOpenItem(findLinkedItem(tables, linkedOccurrence, actor.personId, crew));
       navigation.setParams({ occurrence: undefined });
     }
-  }, [linkedOccurrence, tasks, taskOccurrences, absences, today, actor.personId, crew, navigation]);
+  }, [linkedOccurrence, tasks, taskOccurrences, absences, actor.personId, crew, navigation]);
 
   return (
     <>
