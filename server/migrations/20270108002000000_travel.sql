@@ -52,11 +52,14 @@ grant select, insert, delete,
   update (name, start_date, end_date, setup_type, stage, budget_cents, traveller_ids, completed_at, reset_at)
   on trips to homeroam_request;
 
-create policy insert_as_creator on trips as restrictive for insert to homeroam_request
-with check (created_by = (select get_current_person_id()));
+alter policy insert_rows on trips
+with check (household_id = (select get_current_household_id()) and created_by = (select get_current_person_id()));
 
-create policy delete_as_creator_or_owner on trips as restrictive for delete to homeroam_request
-using (created_by = (select get_current_person_id()) or (select is_current_person_owner()));
+alter policy delete_rows on trips
+using (
+  household_id = (select get_current_household_id())
+  and (created_by = (select get_current_person_id()) or (select is_current_person_owner()))
+);
 
 create table trip_stays (
   household_id uuid not null references households on delete cascade,

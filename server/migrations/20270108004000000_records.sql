@@ -153,8 +153,12 @@ call protect_table('medication_doses');
 call track_row_changes('medication_doses');
 call create_record_child_policies('medication_doses');
 
-create policy insert_as_current_person on medication_doses as restrictive for insert to homeroam_request
-with check (logged_by = (select get_current_person_id()));
+alter policy insert_rows on medication_doses
+with check (
+  household_id = (select get_current_household_id())
+  and logged_by = (select get_current_person_id())
+  and exists (select from records where records.id = record_id and array[owner_id] <@ (select list_record_owner_ids()))
+);
 
 create trigger write_audience_tombstone after update of shared_with, is_shared_with_household on records
 for each row

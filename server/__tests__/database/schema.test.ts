@@ -37,6 +37,12 @@ it('grants the request role no update of keys, ownership, roles or the subscript
   expect(updatableColumns).toEqual([]);
 });
 
+it('has no restrictive policy, which would also bind the table owner through role membership', async () => {
+  expect(
+    await listNames(`select tablename as name from pg_policies where permissive = 'RESTRICTIVE'`),
+  ).toEqual([]);
+});
+
 it('lets PUBLIC execute no definer function', async () => {
   const publicFunctions = await listNames(`
     select proname as name from pg_proc
