@@ -1,5 +1,5 @@
 import type { Debt } from '../../../domain/money/balances';
-import type { MoneyScope, SavingsGoal } from '../../../domain/money/rows';
+import type { MoneyScope } from '../../../domain/money/rows';
 import { BudgetCategoryScreen } from './screens/BudgetCategoryScreen';
 import { BudgetEditorScreen } from './screens/BudgetEditorScreen';
 import { ContributionEditorScreen } from './screens/ContributionEditorScreen';

@@ -8,6 +8,7 @@ import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatAmount } from '../../../i18n/format';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
 import { describeDebt } from '../moneyText';
+import { AmountFigure } from './AmountFigure';
 
 interface BalancesProps {
   debts: readonly Debt[];
@@ -24,9 +25,10 @@ function OverallBalance({ balanceCents }: { balanceCents: number }): ReactElemen
         <Text variant="label" color="secondaryText">
           {balanceCents === 0 ? t('shared.even') : directionLabel}
         </Text>
-        <Text variant="figure" color={balanceCents > 0 ? 'success' : 'text'}>
-          {formatAmount(Math.abs(balanceCents))}
-        </Text>
+        <AmountFigure
+          amountCents={Math.abs(balanceCents)}
+          color={balanceCents > 0 ? 'success' : 'text'}
+        />
       </View>
     </Card>
   );

@@ -44,7 +44,6 @@ export function BudgetTab({
   onOpenCategory,
   onOpenTransaction,
 }: BudgetTabProps): ReactElement {
-  const { t } = useTranslation('money');
   const isEditable = !useIsReadOnly() && canEditBudget(budget, viewer);
   const totals = usePeriodTotals(budget, rows, date);
   const header = (

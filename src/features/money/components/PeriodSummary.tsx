@@ -11,6 +11,7 @@ import { Badge, Button, Card, IconButton, ProgressBar, SplitLine, Text } from '.
 import { formatAmount } from '../../../i18n/format';
 import { spacing } from '../../../theme';
 import { formatPeriod } from '../moneyText';
+import { AmountFigure } from './AmountFigure';
 
 interface PeriodSummaryProps {
   budget: Budget;
@@ -35,7 +36,6 @@ export function PeriodSummary({
   const isOver = totals.remainingCents < 0;
   const remainderLabel = t(range.endDate < today ? 'budget.leftOver' : 'budget.leftToSpend');
   const label = isOver ? t('budget.overBudget') : remainderLabel;
-  const figure = formatAmount(Math.abs(totals.remainingCents));
   const progressText = t('budget.spentOfLimit', {
     spent: formatAmount(totals.spentCents),
     limit: formatAmount(totals.limitCents),
@@ -74,9 +74,10 @@ export function PeriodSummary({
             />
           )}
         </SplitLine>
-        <Text variant="figure" color={isOver ? 'danger' : 'text'}>
-          {figure}
-        </Text>
+        <AmountFigure
+          amountCents={Math.abs(totals.remainingCents)}
+          color={isOver ? 'danger' : 'text'}
+        />
       </View>
       <ProgressBar
         label={progressText}

@@ -31,6 +31,7 @@ import { GoalProgress } from '../components/GoalProgress';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
 import { getPersonName } from '../moneyText';
 import { sortLatestFirst } from '../sections';
+import { AmountFigure } from '../components/AmountFigure';
 
 interface SavingsGoalViewProps {
   goal: SavingsGoal;
@@ -60,7 +61,7 @@ function GoalSummary({ goal, today }: { goal: SavingsGoal; today: string }): Rea
           </Text>
           {goal.scope === 'personal' && <Badge tone="private" icon={faLock} label={t('onlyMe')} />}
         </SplitLine>
-        <Text variant="figure">{formatAmount(goal.savedCents)}</Text>
+        <AmountFigure amountCents={goal.savedCents} />
       </View>
       <GoalProgress goal={goal} today={today} summary={summary} />
       {!isGoalReached(goal) && <Text>{remainderText}</Text>}

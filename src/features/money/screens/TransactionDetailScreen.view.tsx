@@ -16,11 +16,12 @@ import {
   Section,
   Text,
 } from '../../../components';
-import { formatAmount, formatLongDate } from '../../../i18n/format';
+import { formatLongDate } from '../../../i18n/format';
 import { getCategoryIcon } from '../categories';
 import { ShareList } from '../components/ShareList';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
 import { getPersonName } from '../moneyText';
+import { AmountFigure } from '../components/AmountFigure';
 
 interface TransactionDetailViewProps {
   transaction: Transaction;
@@ -43,7 +44,7 @@ export function TransactionDetailView({
         <Card>
           <View>
             {note !== '' && <Text variant="label">{note}</Text>}
-            <Text variant="figure">{formatAmount(amountCents)}</Text>
+            <AmountFigure amountCents={amountCents} />
           </View>
         </Card>
         <RowGroup>
