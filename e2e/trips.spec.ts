@@ -58,6 +58,7 @@ test('a whole trip runs offline across restarts, then syncs without duplicates',
   await fillField(phone, 'Trip name', 'Flinders Ranges');
   await fillField(phone, 'Budget', '$500');
   await tapButton(phone, 'Save trip');
+  await tapDialogButton(phone, 'Not now');
   await addPaidStay(phone);
   await openTab(phone, 'Stages');
   for (const text of [

@@ -1,4 +1,5 @@
 import { faBasketShopping } from '@fortawesome/free-solid-svg-icons/faBasketShopping';
+import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import { faClipboardCheck } from '@fortawesome/free-solid-svg-icons/faClipboardCheck';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
@@ -16,6 +17,7 @@ const MORE_TAB = { name: 'More', icon: faEllipsis } as const;
 export const MODE_TABS = {
   home: [
     { name: 'Week', icon: faListCheck },
+    { name: 'Calendar', icon: faCalendarDays },
     { name: 'Money', icon: faWallet },
     { name: 'Records', icon: faFolderOpen },
     MORE_TAB,

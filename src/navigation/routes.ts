@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { awayScreens } from '../features/away';
+import { CalendarScreen, calendarScreens } from '../features/calendar';
 import { crewScreens } from '../features/crew';
 import { moneyScreens } from '../features/money';
 import { MoreScreen } from '../features/more';
@@ -38,6 +39,7 @@ export const SCREEN_GROUPS = {
   },
   tabs: {
     Week: WeekScreen,
+    Calendar: CalendarScreen,
     Money: moneyScreens.Money,
     Records: recordScreens.Records,
     ...travelTabScreens,
@@ -47,6 +49,7 @@ export const SCREEN_GROUPS = {
   signedIn: {
     Join: JoinScreen,
     ...awayScreens,
+    ...calendarScreens,
     ...crewScreens,
     ...moneyScreens,
     ...recordScreens,

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { AwayRouteParams } from '../features/away';
+import type { CalendarRouteParams } from '../features/calendar';
 import type { CrewRouteParams } from '../features/crew';
 import type { MoneyRouteParams } from '../features/money';
 import type { MoreRouteParams } from '../features/more';
@@ -19,6 +20,7 @@ import type { TravelRouteParams } from '../features/travel';
 import type { UnsavedEditsRouteParams } from '../features/unsavedEdits';
 
 export type FeatureRouteParams = AwayRouteParams &
+  CalendarRouteParams &
   CrewRouteParams &
   MoneyRouteParams &
   MoreRouteParams &

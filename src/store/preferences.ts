@@ -11,12 +11,14 @@ export interface Preferences {
   colorScheme: ColorScheme | 'system';
   /** The country whose emergency numbers Safety shows, or null for the household's. */
   visitedCountry: string | null;
+  areHolidaysShown: boolean;
 }
 
 export const usePreferences = create<Preferences>(() => ({
   mode: 'home',
   colorScheme: 'system',
   visitedCountry: null,
+  areHolidaysShown: true,
 }));
 
 export async function loadPreferences(storage: KeyValueStorage): Promise<void> {

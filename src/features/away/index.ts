@@ -3,6 +3,8 @@ import { AbsenceCoverScreen } from './screens/AbsenceCoverScreen';
 import { AbsenceEditorScreen } from './screens/AbsenceEditorScreen';
 import { AwayScreen } from './screens/AwayScreen';
 
+export { TripAwayOffer } from './components/TripAwayOffer';
+
 export type AwayRouteParams = {
   Away: undefined;
   /** Without `absenceId`, the other parameters prefill a new absence. */

@@ -19,7 +19,8 @@ export type TravelRouteParams = {
   BuyList: undefined;
   Checks: { tripId: string } | undefined;
   TravelSetups: undefined;
-  TripDetail: { tripId: string };
+  /** `isAwayOffered` asks whether the travellers are away, after the trip was saved. */
+  TripDetail: { tripId: string; isAwayOffered?: boolean };
   TripEditor: { tripId?: string };
   /** `checkIn` and `nights` are the initial values of a new stay. */
   TripStayEditor: { tripId: string; stayId?: string; checkIn?: string; nights?: number };

@@ -33,6 +33,7 @@ const TEXT_FIELD_NAMES = [
   'relationship',
   'phoneNumber',
   'note',
+  'location',
 ];
 
 function listContentLines(fieldName: string, value: unknown): string[] {

@@ -18,7 +18,6 @@ import {
   WARRANTY,
 } from '../../../../dev/storybook/recordFixtures';
 import { Screen, ScrollContent } from '../../../components';
-import { AudienceSheet } from '../components/AudienceRow';
 import { PhotoRefusal } from '../components/PhotoSection';
 import { RenewalSheet } from '../components/RenewalCard';
 import { SendCopySheet } from '../components/SendCopySheet';
@@ -76,17 +75,6 @@ export const LongText: Story = {
   args: { record: { ...CAR_INSURANCE, title: LONG_TITLE, body: LONG_TITLE } },
 };
 export const ReadOnly: Story = { parameters: { isReadOnly: true } };
-export const Audience: Story = {
-  render: () => (
-    <AudienceSheet
-      {...SHEET_PROPS}
-      audience={CAR_INSURANCE}
-      viewer={VIEWER}
-      onChange={ignoreEvent}
-    />
-  ),
-};
-export const AudienceReadOnly: Story = { ...Audience, parameters: { isReadOnly: true } };
 export const Renewed: Story = {
   render: () => (
     <RenewalSheet {...SHEET_PROPS} renewalDate="2027-01-18" today={TODAY} onRenew={ignoreEvent} />

@@ -5,10 +5,9 @@ import { groupBy } from '../../../../domain/core/lists';
 import type { Table } from '../../../../domain/core/tables';
 import { getLocalDate } from '../../../../domain/dates/zonedTime';
 import type { Completion } from '../../../../domain/tasks/taskSummaries';
-import { CardList, EmptyState, Row } from '../../../components';
+import { AvatarGroup, CardList, EmptyState, Row } from '../../../components';
 import { formatInstantTime, formatLongDate, formatRelativeDay } from '../../../i18n/format';
 import { formatNames } from '../describeTask';
-import { AssigneeAvatars } from './AssigneeAvatars';
 
 interface CompletionListProps {
   completions: Completion[];
@@ -44,7 +43,7 @@ export function CompletionList({
             name: formatNames([doneBy], persons),
             time: formatInstantTime(doneAt, timezone),
           })}
-          trailing={<AssigneeAvatars personIds={[doneBy]} persons={persons} />}
+          trailing={<AvatarGroup personIds={[doneBy]} persons={persons} />}
         />
       )}
       emptyState={

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Table } from '../../../../domain/core/tables';
 import { getLocalDate } from '../../../../domain/dates/zonedTime';
 import type { TaskSummary } from '../../../../domain/tasks/taskSummaries';
-import { Row, type BadgeProps } from '../../../components';
+import { AvatarGroup, Row, type BadgeProps } from '../../../components';
 import { formatDay, formatShortDate, joinDetails } from '../../../i18n/format';
 import { describeFrequency, describePause, formatNames } from '../describeTask';
-import { AssigneeAvatars } from './AssigneeAvatars';
 
 interface TaskSummaryRowProps {
   summary: TaskSummary;
@@ -60,7 +59,7 @@ export function TaskSummaryRow({
           t(`modes.${task.assignmentMode}`),
       )}
       badges={badges}
-      trailing={<AssigneeAvatars personIds={task.assigneeIds} persons={persons} />}
+      trailing={<AvatarGroup personIds={task.assigneeIds} persons={persons} />}
       onPress={onPress}
     />
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import type { Table } from '../../../../domain/core/tables';
 import { areWeekItemsEqual, type WeekItem } from '../../../../domain/tasks/week';
-import { ChecklistRow, type BadgeProps } from '../../../components';
+import { AvatarGroup, ChecklistRow, type BadgeProps } from '../../../components';
 import {
   formatInstantTime,
   formatShortDate,
@@ -14,7 +14,6 @@ import {
   joinDetails,
 } from '../../../i18n/format';
 import { describeFrequency, formatNames } from '../describeTask';
-import { AssigneeAvatars } from './AssigneeAvatars';
 
 export interface WeekItemRowProps {
   item: WeekItem;
@@ -92,7 +91,7 @@ export const WeekItemRow = memo(function WeekItemRow({
       ].join(', ')}
       isChecked={status === 'done'}
       isStruckThrough={status !== 'pending'}
-      trailing={<AssigneeAvatars personIds={assigneeIds} persons={persons} />}
+      trailing={<AvatarGroup personIds={assigneeIds} persons={persons} />}
       onCheckedChange={isChecked => onCheckedChange(item, isChecked)}
       onOpen={() => onOpenItem(item)}
     />

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { EVENTS } from '../../../../dev/storybook/calendarFixtures';
 import {
   CREW,
   ignoreEvent,
@@ -9,6 +10,7 @@ import {
   TIMEZONE,
   TODAY,
 } from '../../../../dev/storybook/fixtures';
+import { CAR_INSURANCE } from '../../../../dev/storybook/recordFixtures';
 import {
   buildAbsence,
   buildTaskTables,
@@ -16,7 +18,9 @@ import {
   OVERDUE_TASK,
   TASKS,
 } from '../../../../dev/storybook/taskFixtures';
-import type { Tables } from '../../../../domain/core/tables';
+import { TRIP } from '../../../../dev/storybook/travelFixtures';
+import { buildWeekEntries } from '../../../../domain/calendar/entries';
+import { createTables, type Tables } from '../../../../domain/core/tables';
 import { buildWeek } from '../../../../domain/tasks/week';
 import { WeekView } from './WeekScreen.view';
 
@@ -25,6 +29,7 @@ export default {
   component: WeekView,
   args: {
     week: buildWeek(buildTaskTables(TASKS), TODAY, null),
+    entriesByDate: new Map(),
     today: TODAY,
     timezone: TIMEZONE,
     crew: CREW,
@@ -33,6 +38,7 @@ export default {
     onSelectPerson: ignoreEvent,
     onCheckedChange: ignoreEvent,
     onOpenItem: ignoreEvent,
+    onOpenEntry: ignoreEvent,
     onAddTask: ignoreEvent,
     onOpenAway: ignoreEvent,
     onOpenAllTasks: ignoreEvent,
@@ -47,6 +53,19 @@ function buildStory(tables: Tables): Story {
 }
 
 export const Filled: Story = {};
+export const WithEvents: Story = {
+  args: {
+    week: buildWeek(buildTaskTables(TASKS.slice(0, 1)), TODAY, null),
+    entriesByDate: buildWeekEntries(
+      createTables({
+        events: EVENTS,
+        trips: [TRIP],
+        records: [{ ...CAR_INSURANCE, renewalDate: '2027-01-12' }],
+      }),
+      { fromDate: TODAY, toDate: '2027-01-17', timezone: TIMEZONE, personId: null },
+    ),
+  },
+};
 export const Overdue = buildStory(buildTaskTables([OVERDUE_TASK, ...TASKS]));
 export const Covered = buildStory(
   buildTaskTables(TASKS, [buildAbsence(JO, TODAY, '2027-01-14', { defaultCoverPersonId: SAM.id })]),

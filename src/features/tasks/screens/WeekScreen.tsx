@@ -4,6 +4,7 @@ import { listVersions } from '../../../../domain/tasks/series';
 import { buildWeek, type WeekItem } from '../../../../domain/tasks/week';
 import type { ScreenProps } from '../../../navigation/types';
 import { useActor, useCrew, useTable, useToday } from '../../../sync/hooks';
+import { useOpenEntry, useWeekEntries } from '../../calendar';
 import { ReminderBanner } from '../../reminders';
 import { OccurrenceSheet } from '../components/OccurrenceSheet';
 import { findLinkedItem } from '../findLinkedItem';
@@ -40,6 +41,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>): ReactEle
     <>
       <WeekView
         week={week}
+        entriesByDate={useWeekEntries(selectedPersonId)}
         reminderBanner={<ReminderBanner />}
         today={today}
         timezone={actor.timezone}
@@ -49,6 +51,7 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>): ReactEle
         onSelectPerson={setChosenPersonId}
         onCheckedChange={actions.setItemChecked}
         onOpenItem={setOpenItem}
+        onOpenEntry={useOpenEntry()}
         onAddTask={() => navigation.navigate('TaskEditor', {})}
         onOpenAway={() => navigation.navigate('Away')}
         onOpenAllTasks={() => navigation.navigate('AllTasks')}

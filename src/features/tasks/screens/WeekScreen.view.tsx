@@ -4,6 +4,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faSuitcaseRolling } from '@fortawesome/free-solid-svg-icons/faSuitcaseRolling';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CalendarEntry, EntriesByDate } from '../../../../domain/calendar/entries';
 import { groupBy } from '../../../../domain/core/lists';
 import type { Person } from '../../../../domain/crew/rows';
 import {
@@ -29,15 +30,18 @@ import {
   formatShortDate,
   formatWeekday,
 } from '../../../i18n/format';
+import { CalendarEntryRow } from '../../calendar';
 import { WeekItemRow, type WeekItemRowProps } from '../components/WeekItemRow';
 import { formatNames } from '../describeTask';
 
 interface WeekViewProps extends Omit<WeekItemRowProps, 'item'> {
   week: Week;
+  entriesByDate: EntriesByDate;
   reminderBanner?: ReactNode;
   crew: Person[];
   selectedPersonId: string | null;
   onSelectPerson: (personId: string | null) => void;
+  onOpenEntry: (entry: CalendarEntry) => void;
   onAddTask: () => void;
   onOpenAway: () => void;
   onOpenAllTasks: () => void;
@@ -51,17 +55,19 @@ interface WeekRow {
 
 export function WeekView({
   week,
+  entriesByDate,
   reminderBanner,
   crew,
   selectedPersonId,
   onSelectPerson,
+  onOpenEntry,
   onAddTask,
   onOpenAway,
   onOpenAllTasks,
   ...rowProps
 }: WeekViewProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const { today, persons } = rowProps;
+  const { today, timezone, persons } = rowProps;
   const addAction = { label: t('week.addTask'), icon: faPlus, onPress: onAddTask };
 
   function buildTaskRow(item: WeekItem): WeekRow {
@@ -69,6 +75,14 @@ export function WeekView({
       key: getItemKey(item.occurrence),
       renderRow: () => <WeekItemRow item={item} {...rowProps} />,
     };
+  }
+
+  function listEntryRows(date: string): WeekRow[] {
+    const context = { date, today, timezone, persons, onOpenEntry };
+    return (entriesByDate.get(date) ?? []).map(entry => ({
+      key: entry.key,
+      renderRow: () => <CalendarEntryRow entry={entry} {...context} />,
+    }));
   }
 
   function describeDay({ date, items }: WeekDay): string {
@@ -101,7 +115,7 @@ export function WeekView({
       key: day.date,
       title: formatRelativeDay(day.date, today) ?? formatWeekday(day.date),
       detail: describeDay(day),
-      items: day.items.map(buildTaskRow),
+      items: [...day.items.map(buildTaskRow), ...listEntryRows(day.date)],
     })),
   ];
   const isEmpty = sections.every(section => section.items.length === 0);

@@ -8,6 +8,7 @@ import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import type { Navigation, ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { useMutate, useRow, useTable, useToday } from '../../../sync/hooks';
+import { TripAwayOffer } from '../../away';
 import { useCheckActions } from '../hooks/useCheckActions';
 import { usePackingActions } from '../hooks/usePackingActions';
 import { useTripContent } from '../hooks/useTripContent';
@@ -86,7 +87,19 @@ function ExistingTrip({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactElement {
+export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>): ReactElement {
   const trip = useRow('trips', route.params.tripId);
-  return trip ? <ExistingTrip key={trip.id} trip={trip} /> : <MissingScreen />;
+  if (trip === undefined) {
+    return <MissingScreen />;
+  }
+  return (
+    <>
+      <ExistingTrip key={trip.id} trip={trip} />
+      <TripAwayOffer
+        trip={trip}
+        isOffered={route.params.isAwayOffered ?? false}
+        onDismiss={() => navigation.setParams({ isAwayOffered: false })}
+      />
+    </>
+  );
 }

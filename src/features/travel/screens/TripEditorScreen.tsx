@@ -26,12 +26,14 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
       await mutate('setTravelSetup', { setupType });
     }
     if (trip) {
-      await mutate('updateTrip', { id: trip.id, ...pickChangedFields(trip, values) });
-      navigation.goBack();
+      const changes = pickChangedFields(trip, values);
+      await mutate('updateTrip', { id: trip.id, ...changes });
+      const isAwayOffered = ['startDate', 'endDate', 'travellerIds'].some(name => name in changes);
+      navigation.popTo('TripDetail', { tripId: trip.id, isAwayOffered });
     } else {
       const tripId = createId();
       await mutate('createTrip', { id: tripId, ...values });
-      navigation.replace('TripDetail', { tripId });
+      navigation.replace('TripDetail', { tripId, isAwayOffered: true });
     }
   }
 

@@ -1,25 +1,26 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Table } from '../../../../domain/core/tables';
-import { Avatar, Text } from '../../../components';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import type { Table } from '../../../domain/core/tables';
+import { createThemedStyles, radius, spacing } from '../../theme';
+import { Avatar } from './Avatar';
+import { Text } from './Text';
 
 const MAX_AVATAR_COUNT = 2;
 
-interface AssigneeAvatarsProps {
+interface AvatarGroupProps {
   personIds: readonly string[];
   persons: Table<'persons'>;
 }
 
-export function AssigneeAvatars({ personIds, persons }: AssigneeAvatarsProps): ReactElement {
+export function AvatarGroup({ personIds, persons }: AvatarGroupProps): ReactElement {
   const styles = useStyles();
-  const assignees = [...new Set(personIds)]
+  const listedPersons = [...new Set(personIds)]
     .flatMap(id => persons.get(id) ?? [])
     .sort((left, right) => left.colorIndex - right.colorIndex);
-  const hiddenCount = assignees.length - MAX_AVATAR_COUNT;
+  const hiddenCount = listedPersons.length - MAX_AVATAR_COUNT;
   return (
     <View style={styles.group}>
-      {assignees.slice(0, MAX_AVATAR_COUNT).map((person, index) => (
+      {listedPersons.slice(0, MAX_AVATAR_COUNT).map((person, index) => (
         <View key={person.id} style={index > 0 && styles.overlapping}>
           <Avatar person={person} />
         </View>
