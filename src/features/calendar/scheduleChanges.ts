@@ -64,5 +64,5 @@ export function changeNewEventType(values: EventFormValues, type: EventType): Ch
   if (type !== 'birthday' && values.type === 'birthday' && values.rrule === yearlyRule) {
     return { type, allDay: false, rrule: null };
   }
-  return { type };
+  return { type, ...changeEndTime({ ...values, type }, values.endTime) };
 }
