@@ -3,7 +3,7 @@ import { createId } from '../../domain/core/ids';
 import type { Mutate } from '../../domain/mutations';
 import { ApiClient, type ApiCall } from '../api/ApiClient';
 import { createNetworkError } from '../api/apiErrors';
-import { ReminderScheduler } from '../reminders/ReminderScheduler';
+import { ReminderScheduler } from '../push/ReminderScheduler';
 import type { Services } from '../services/services';
 import { LocalDatabase } from '../sync/LocalDatabase';
 import { purgeArea } from '../sync/personStorage';

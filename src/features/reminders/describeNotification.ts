@@ -6,7 +6,7 @@ import {
   describeReminder,
   describeSubjects,
   type ReminderTextContext,
-} from '../../reminders/describeReminder';
+} from '../../push/describeReminder';
 
 interface NotificationText {
   title: string;

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { isReminderNotification } from '../../../../domain/notifications/notifications';
 import type { Notification } from '../../../../domain/notifications/rows';
 import { Row, type BadgeProps, type IconDefinition } from '../../../components';
-import type { ReminderTextContext } from '../../../reminders/describeReminder';
+import type { ReminderTextContext } from '../../../push/describeReminder';
 import { describeNotification, getNoticeRoute } from '../describeNotification';
 
 const KIND_ICONS: Record<Notification['kind'], IconDefinition> = {

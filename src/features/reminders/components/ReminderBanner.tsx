@@ -5,19 +5,28 @@ import { Banner } from '../../../components';
 import { useReminderState } from '../hooks/useReminderState';
 import { useRingStatus } from '../hooks/useRingStatus';
 
-/** Says why reminders do not ring on time. A tap leads to the remedy. */
-export function ReminderBanner(): ReactElement | null {
+interface ReminderBannerViewProps {
+  status: 'denied' | 'failed' | 'inexact';
+  onResolve: () => void;
+}
+
+export function ReminderBannerView({ status, onResolve }: ReminderBannerViewProps): ReactElement {
   const { t } = useTranslation('reminders');
-  const { status, onResolve } = useRingStatus();
-  const hasUpcomingReminders = useReminderState(state => state.hasUpcomingReminders);
-  if (
-    status === 'ready' ||
-    status === 'undetermined' ||
-    (status === 'inexact' && !hasUpcomingReminders)
-  ) {
-    return null;
-  }
   return (
     <Banner tone="warning" icon={faBellSlash} message={t(`banner.${status}`)} onPress={onResolve} />
   );
+}
+
+/** Says why reminders do not ring on time. A tap leads to the remedy. */
+export function ReminderBanner(): ReactElement | null {
+  const { status, onResolve } = useRingStatus();
+  const hasUpcomingReminders = useReminderState(state => state.hasUpcomingReminders);
+  if (
+    status === 'denied' ||
+    status === 'failed' ||
+    (status === 'inexact' && hasUpcomingReminders)
+  ) {
+    return <ReminderBannerView status={status} onResolve={onResolve} />;
+  }
+  return null;
 }

@@ -10,7 +10,9 @@ export function useOpenSource(): (source: ReminderSource) => void {
       usePreferences.setState({ mode: 'home' });
       const params = { occurrence: { seriesId: sourceId, dueDate: sourceDate } };
       navigation.navigate('Tabs', { screen: 'Week', params }, { pop: true });
-    } else if (kind !== 'event') {
+    } else if (kind === 'event') {
+      navigation.navigate('EventDetail', { eventId: sourceId, date: sourceDate });
+    } else {
       navigation.navigate('RecordDetail', { recordId: sourceId });
     }
   };

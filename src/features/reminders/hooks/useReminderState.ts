@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { ReminderState } from '../../../reminders/ReminderScheduler';
+import type { ReminderState } from '../../../push/ReminderScheduler';
 import { usePersonSession } from '../../../session/sessionContexts';
 
 export function useReminderState<Selection>(

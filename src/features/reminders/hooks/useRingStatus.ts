@@ -1,5 +1,5 @@
 import { showErrorToast } from '../../../components';
-import type { ReminderState } from '../../../reminders/ReminderScheduler';
+import type { ReminderState } from '../../../push/ReminderScheduler';
 import { useServices } from '../../../services/ServicesContext';
 import { usePersonSession } from '../../../session/sessionContexts';
 import { useReminderState } from './useReminderState';

@@ -22,6 +22,7 @@ import { TRIP } from '../../../../dev/storybook/travelFixtures';
 import { buildWeekEntries } from '../../../../domain/calendar/entries';
 import { createTables, type Tables } from '../../../../domain/core/tables';
 import { buildWeek } from '../../../../domain/tasks/week';
+import { ReminderBannerView } from '../../reminders/components/ReminderBanner';
 import { WeekView } from './WeekScreen.view';
 
 export default {
@@ -81,3 +82,6 @@ export const Refreshing: Story = { parameters: { isRefreshing: true, unreadCount
 export const LongText = buildStory(LONG_TEXT_TABLES);
 export const Offline: Story = { parameters: { isOffline: true } };
 export const ReadOnly: Story = { parameters: { isReadOnly: true } };
+export const NotificationsDenied: Story = {
+  args: { reminderBanner: <ReminderBannerView status="denied" onResolve={ignoreEvent} /> },
+};
