@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween } from '../dates/calendarDates';
 import { getLocalDate } from '../dates/zonedTime';
 import { expandRecurrence, listNextDates } from '../recurrence/expandRecurrence';
-import { getUntilDate } from '../recurrence/recurrenceRule';
+import { canRuleMatchRange } from '../recurrence/recurrenceRule';
 import type { CalendarEvent } from './rows';
 import {
   createPeriodCalculator,
@@ -49,23 +49,31 @@ function buildOccurrence(
   return { event, date, start, end, firstDate, lastDate };
 }
 
+/** The start dates, in the event's zone, of the occurrences that can overlap the range. */
+function listCandidateDates(event: CalendarEvent, fromDate: string, toDate: string): string[] {
+  const { rrule, startDate } = getEventRecurrence(event);
+  if (rrule === null) {
+    return [startDate];
+  }
+  const earliestDate = addDays(fromDate, -countDaysBetween(startDate, event.end.slice(0, 10)));
+  if (!canRuleMatchRange(rrule, startDate, earliestDate, toDate)) {
+    return [];
+  }
+  return expandRecurrence({ rrule, startDate, fromDate: earliestDate, toDate }).filter(
+    date => !event.excludedDates.includes(date),
+  );
+}
+
 function expandEvent(
   event: CalendarEvent,
   { fromDate, toDate, timezone }: ViewedRange,
 ): EventOccurrence[] {
-  const recurrence = getEventRecurrence(event);
-  if (event.rrule === null) {
-    return [buildOccurrence(event, recurrence.startDate, event, timezone)];
-  }
-  const dayCount = countDaysBetween(recurrence.startDate, event.end.slice(0, 10));
-  const earliestDate = addDays(fromDate, -dayCount);
-  if ((getUntilDate(event.rrule) ?? toDate) < earliestDate) {
-    return [];
+  const dates = listCandidateDates(event, fromDate, toDate);
+  if (event.rrule === null || dates.length === 0) {
+    return dates.map(date => buildOccurrence(event, date, event, timezone));
   }
   const calculatePeriod = createPeriodCalculator(event);
-  return expandRecurrence({ ...recurrence, fromDate: earliestDate, toDate })
-    .filter(date => !event.excludedDates.includes(date))
-    .map(date => buildOccurrence(event, date, calculatePeriod(date), timezone));
+  return dates.map(date => buildOccurrence(event, date, calculatePeriod(date), timezone));
 }
 
 /** Lists the occurrences that cover any date of `range`, in no particular order. */

@@ -4,12 +4,18 @@ import moment from 'moment';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-// A month of events formats the same few dates thousands of times.
+// A month of events parses and formats the same few dates thousands of times.
+const epochMsByDate = new Map<string, number>();
 const datesByDayNumber = new Map<number, string>();
 
 /** The epoch time of midnight UTC on `date`. */
 export function toEpochMs(date: string): number {
-  return Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, getDayOfMonth(date));
+  let epochMs = epochMsByDate.get(date);
+  if (epochMs === undefined) {
+    epochMs = Date.parse(`${date}T00:00:00Z`);
+    epochMsByDate.set(date, epochMs);
+  }
+  return epochMs;
 }
 
 export function toUtcMidnight(date: string): Date {

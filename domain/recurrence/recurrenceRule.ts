@@ -197,6 +197,24 @@ export function getRuleMonthDay(rrule: string): number | null {
   return day === undefined ? null : Number(day);
 }
 
+/** False for a rule that has ended, and for a yearly rule whose month is outside the range. */
+export function canRuleMatchRange(
+  rrule: string,
+  startDate: string,
+  fromDate: string,
+  toDate: string,
+): boolean {
+  if ((getUntilDate(rrule) ?? toDate) < fromDate) {
+    return false;
+  }
+  if (getRulePart(rrule, 'FREQ') !== 'YEARLY') {
+    return true;
+  }
+  const month = getRulePart(rrule, 'BYMONTH')?.padStart(2, '0') ?? startDate.slice(5, 7);
+  const year = Number(fromDate.slice(0, 4)) + (month < fromDate.slice(5, 7) ? 1 : 0);
+  return `${year}-${month}-01` <= toDate;
+}
+
 export function removeRuleEnd(rrule: string): string {
   return rrule
     .split(';')

@@ -28,5 +28,9 @@ export const APPEARANCES = {
 } satisfies Record<string, Appearance>;
 
 export function getEntryAppearance(entry: CalendarEntry): Appearance {
-  return APPEARANCES[entry.kind === 'event' ? entry.occurrence.event.type : entry.kind];
+  if (entry.kind !== 'event') {
+    return APPEARANCES[entry.kind];
+  }
+  const { type, visibility } = entry.occurrence.event;
+  return visibility === 'private' ? { ...APPEARANCES[type], tone: 'private' } : APPEARANCES[type];
 }

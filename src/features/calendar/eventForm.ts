@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { EVENT_DEFAULTS } from '../../../domain/calendar/eventMutations';
 import {
   eventAudienceSchema,

@@ -2,7 +2,7 @@ import type { EditScope } from './editScope';
 import { EventDetailScreen } from './screens/EventDetailScreen';
 import { EventEditorScreen } from './screens/EventEditorScreen';
 
-export { CalendarEntryRow } from './components/CalendarEntryRow';
+export { CompactEntryRow } from './components/CompactEntryRow';
 export { useOpenEntry } from './hooks/useOpenEntry';
 export { useWeekEntries } from './hooks/useWeekEntries';
 export { CalendarScreen } from './screens/CalendarScreen';

@@ -1,3 +1,4 @@
+import type { EventChanges } from '../../../domain/calendar/rows';
 import type { Tables } from '../../../domain/core/tables';
 import { getLocalDate } from '../../../domain/dates/zonedTime';
 import { i18n } from '../../i18n';
@@ -74,6 +75,14 @@ function formatEditTime(instant: string, timezone: string): string {
   );
 }
 
+/** The start and end of a timed event. */
+function listEventTimes({ input }: OutboxEntry, timezone: string): string[] {
+  const { allDay, start, end } = (input.changedFields ?? input) as EventChanges;
+  return start && end && !allDay
+    ? [start, end].map(instant => formatEditTime(instant, timezone))
+    : [];
+}
+
 export function describeUnsavedPhoto(
   photo: QueuedPhoto,
   tables: Tables,
@@ -98,7 +107,11 @@ export function describeUnsavedEdit(
     action: i18n.t(`edits.${entry.mutationName}`, { ns: NAMESPACES, defaultValue: '' }),
     editedAt: formatEditTime(entry.editedAt, timezone),
     contentLines: [
-      ...new Set([...listRowTitles(entry, tables), ...listContentLines('input', entry.input)]),
+      ...new Set([
+        ...listRowTitles(entry, tables),
+        ...listContentLines('input', entry.input),
+        ...listEventTimes(entry, timezone),
+      ]),
     ],
     reason: describeErrorCode(entry.failure?.errorCode ?? 'unexpected'),
   };

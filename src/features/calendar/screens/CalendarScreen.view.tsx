@@ -17,14 +17,14 @@ import {
   type CardSection,
 } from '../../../components';
 import { formatDateWithYear, formatLongDate, formatRelativeDay } from '../../../i18n/format';
-import { CalendarEntryRow, type EntryRowContext } from '../components/CalendarEntryRow';
+import { CalendarEntryRow, type EntryRowProps } from '../components/CalendarEntryRow';
 import { HolidaySwitch, type HolidaySwitchProps } from '../components/HolidaySwitch';
 import { MonthCard, type MonthCardProps } from '../components/MonthCard';
 
 const LAYOUTS = ['month', 'agenda'] as const;
 export type CalendarLayout = (typeof LAYOUTS)[number];
 
-interface CalendarViewProps extends MonthCardProps, EntryRowContext {
+interface CalendarViewProps extends MonthCardProps, Omit<EntryRowProps, 'entry' | 'date'> {
   layout: CalendarLayout;
   crew: Person[];
   selectedPersonId: string | null;

@@ -30,7 +30,7 @@ import {
   formatShortDate,
   formatWeekday,
 } from '../../../i18n/format';
-import { CalendarEntryRow } from '../../calendar';
+import { CompactEntryRow } from '../../calendar';
 import { WeekItemRow, type WeekItemRowProps } from '../components/WeekItemRow';
 import { formatNames } from '../describeTask';
 
@@ -81,7 +81,7 @@ export function WeekView({
     const context = { date, today, timezone, persons, onOpenEntry };
     return (entriesByDate.get(date) ?? []).map(entry => ({
       key: entry.key,
-      renderRow: () => <CalendarEntryRow entry={entry} {...context} />,
+      renderRow: () => <CompactEntryRow entry={entry} {...context} />,
     }));
   }
 
