@@ -1,3 +1,4 @@
+import { addEvent } from '../dev/harness/events';
 import { createOwner, createTestHousehold } from '../dev/harness/households';
 import { getDeviceState, setDeviceState } from '../dev/harness/phonePage';
 import { addRecord } from '../dev/harness/records';
@@ -113,4 +114,22 @@ test('without permission or a connection, a reminder shows in the app and leads 
   await setDeviceState(phone, { isOnline: true });
   await expect(ownerPhone.getByText(/Done by Jo at 5:0\d pm/)).toBeVisible();
   expect(await member.listRows('notifications')).toMatchObject([{ readAt: expect.any(String) }]);
+});
+
+test('the Inbox opens an event, and loses its title when it becomes private', async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, member } = await createTestHousehold(server);
+  const id = await addEvent(member, { personIds: [owner.personId], reminderMinutes: 30 });
+  const phone = await openPhone(owner);
+  await setClocks(server, phone, '2027-01-10T22:30:00Z');
+  await expect.poll(() => owner.listRows('notifications')).toHaveLength(2);
+  await tapButton(phone, 'Inbox, 2 unread');
+  await tapButton(phone, 'Dentist, Today, 10:00 am, New');
+  await expect(phone.getByRole('heading', { name: 'Dentist' })).toBeVisible();
+  await tapButton(phone, 'Back');
+  await member.mutate('updateEvent', { id, visibility: 'private' });
+  await expect(phone.getByText('Calendar reminder')).toBeVisible();
+  await expect(getButton(phone, 'Dentist')).toBeHidden();
 });
