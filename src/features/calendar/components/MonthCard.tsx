@@ -2,12 +2,12 @@ import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { EntriesByDate } from '../../../../domain/calendar/entries';
 import { listMonthWeeks } from '../../../../domain/calendar/months';
-import { addMonths, getMonthStart } from '../../../../domain/dates/calendarDates';
+import { addMonths, getMonthStart, toUtcMoment } from '../../../../domain/dates/calendarDates';
 import { Button, Card, IconButton, Text } from '../../../components';
 import { formatMonth } from '../../../i18n/format';
 import { durationMs, spacing } from '../../../theme';
@@ -15,6 +15,8 @@ import { DayCell } from './DayCell';
 
 const DRAG_THRESHOLD = 16;
 const SWIPE_DISTANCE = 48;
+// In a narrower window, "September 2027" does not fit beside the controls.
+const FULL_TITLE_MIN_WIDTH = 380;
 
 export interface MonthCardProps {
   /** Its month is the one shown. */
@@ -31,6 +33,7 @@ export function MonthCard({
   onSelectDate,
 }: MonthCardProps): ReactElement {
   const { t } = useTranslation(['calendar', 'common']);
+  const { width } = useWindowDimensions();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragOffset.get() }] }));
 
@@ -57,7 +60,9 @@ export function MonthCard({
     <Card style={styles.card}>
       <View style={styles.header}>
         <Text role="heading" aria-live="polite" variant="heading">
-          {formatMonth(selectedDate)}
+          {width < FULL_TITLE_MIN_WIDTH
+            ? toUtcMoment(selectedDate).format('MMM YYYY')
+            : formatMonth(selectedDate)}
         </Text>
         <View style={styles.controls}>
           {selectedDate !== today && (
