@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button, Sheet } from '../components';
 import type { DateTimePickerProps } from '../services/dateTimePicker';
-import { useTheme } from '../theme';
+import { durationMs, useTheme } from '../theme';
 
 type Mode = DateTimePickerProps['mode'];
 
@@ -38,6 +38,7 @@ function AndroidPicker({
       firstDayOfWeek: 1,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
   useEffect(() => openDialog(), []);
@@ -57,8 +58,27 @@ function IosPicker({
   const [date, setDate] = useState(() =>
     toPickerDate(mode, minimumDate && value < minimumDate ? minimumDate : value),
   );
+  const [outcome, setOutcome] = useState<'confirmed' | 'cancelled' | null>(null);
+  const reportOutcome = useEffectEvent(() =>
+    outcome === 'confirmed' ? onConfirm(toValue(mode, date)) : onCancel(),
+  );
+
+  // Either listener unmounts the picker, so the sheet's closing animation must end first.
+  useEffect(() => {
+    if (outcome === null) {
+      return;
+    }
+    const timer = setTimeout(() => reportOutcome(), durationMs.sheetOut);
+    return () => clearTimeout(timer);
+  }, [outcome]);
+
   return (
-    <Sheet isOpen hasOwnGestures title={title} onClose={onCancel}>
+    <Sheet
+      isOpen={outcome === null}
+      hasOwnGestures
+      title={title}
+      onClose={() => setOutcome('cancelled')}
+    >
       <NativePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
@@ -70,7 +90,7 @@ function IosPicker({
         onValueChange={(_event, pickedDate) => setDate(pickedDate)}
         style={{ alignSelf: 'center' }}
       />
-      <Button label={t('actions.done')} onPress={() => onConfirm(toValue(mode, date))} />
+      <Button label={t('actions.done')} onPress={() => setOutcome('confirmed')} />
     </Sheet>
   );
 }

@@ -48,7 +48,8 @@ export function SheetHost({
   return (
     <ReadOnlyContext value={isReadOnly}>
       <PortalProvider>
-        <View aria-hidden={useIsAnySheetOpen()} style={{ flex: 1 }}>
+        {/* Fabric would flatten this view, and move every native screen whenever aria-hidden changes. */}
+        <View collapsable={false} aria-hidden={useIsAnySheetOpen()} style={{ flex: 1 }}>
           {children}
         </View>
       </PortalProvider>

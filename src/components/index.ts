@@ -27,6 +27,7 @@ export * from './layout/TopBar';
 export * from './modals/confirmation';
 export * from './modals/OptionSheet';
 export * from './modals/Sheet';
+export { closeAllSheets } from './modals/sheetState';
 export * from './modals/toast';
 export * from './recurrence/describeRecurrence';
 export * from './recurrence/RecurrenceRow';

@@ -59,7 +59,7 @@ export function AddItemRow({ label, onAdd }: AddItemRowProps): ReactElement {
         {/* A single-line input would turn the line breaks of a pasted list into spaces. */}
         <BareInput
           multiline
-          numberOfLines={Math.min(text.split('\n').length, MAX_VISIBLE_LINE_COUNT)}
+          numberOfLines={MAX_VISIBLE_LINE_COUNT}
           submitBehavior="submit"
           returnKeyType="done"
           aria-label={fieldLabel}

@@ -27,7 +27,8 @@ export function SwitchRow({
       subtitle={description}
       trailing={
         <Switch
-          aria-label={label}
+          // Switch ignores aria-label.
+          accessibilityLabel={label}
           hitSlop={12}
           value={value}
           onValueChange={onChange}

@@ -27,7 +27,11 @@ export function PageTitle({
           {title}
         </Text>
         {isRefreshing && (
-          <ActivityIndicator aria-label={t('banners.refreshing')} color={colors.primary} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel={t('banners.refreshing')}
+            color={colors.primary}
+          />
         )}
       </View>
       {subtitleText}

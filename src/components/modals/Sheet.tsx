@@ -75,7 +75,7 @@ function PresentedSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  useOpenSheetRegistration();
+  useOpenSheetRegistration(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -118,6 +118,7 @@ function PresentedSheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.l }]}
         >
           <View style={styles.header}>

@@ -1,7 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { minHeight, radius, spacing, useTheme, type Tone } from '../../theme';
 import { Icon, type IconDefinition } from './Icon';
 import { Text } from './Text';
@@ -58,6 +58,12 @@ export function ErrorBanner({
 }: {
   message: string | null | undefined;
 }): ReactElement | null {
+  useEffect(() => {
+    // Only Android announces the banner's live region.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
   return message ? <Banner tone="danger" icon={faCircleExclamation} message={message} /> : null;
 }
 
