@@ -43,6 +43,7 @@ export function buildTask(title: string, assignees: Person[], overrides: Partial
     nextVersionId: null,
     deletedOn: null,
     rescheduledOn: TODAY,
+    reminderSetAt: null,
     nextGenerationDate: null,
     ...overrides,
   };

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { pickChangedFields } from '../core/changedFields';
 import { RequestError } from '../core/errors';
 import { dateSchema, idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
 import { assertRangeOrder } from '../core/validation';
+import { resolvePersonIds } from '../crew/personIds';
 import { assertCurrentPersons } from '../crew/persons';
 import { getEarlierDate, getLaterDate } from '../dates/calendarDates';
 import { getRetentionStartDate } from '../tasks/retention';
@@ -28,7 +30,8 @@ const updateAbsenceInputSchema = z
   .partial()
   .extend({ id: idSchema });
 
-async function assertValidAbsence(store: Store, absence: Absence): Promise<void> {
+/** Validates `absence` and omits cover by removed persons, whom an offline phone can still name. */
+async function resolveAbsence(store: Store, absence: Absence): Promise<Absence> {
   assertRangeOrder({ name: 'from', value: absence.from }, { name: 'to', value: absence.to });
   const coverPersonIds = [
     absence.defaultCoverPersonId,
@@ -38,7 +41,15 @@ async function assertValidAbsence(store: Store, absence: Absence): Promise<void>
     const message = `personId (${absence.personId}) must not be their own cover person`;
     throw new RequestError(400, 'invalid_input', message);
   }
-  await assertCurrentPersons(store, 'coverPersonId', [...new Set(coverPersonIds)]);
+  const currentIds = await resolvePersonIds(store, 'coverPersonId', [...new Set(coverPersonIds)]);
+  const isRemoved = (id: string | null): boolean => id !== null && !currentIds.includes(id);
+  return {
+    ...absence,
+    defaultCoverPersonId: isRemoved(absence.defaultCoverPersonId)
+      ? null
+      : absence.defaultCoverPersonId,
+    coverOverrides: absence.coverOverrides.filter(override => !isRemoved(override.coverPersonId)),
+  };
 }
 
 /**
@@ -69,11 +80,14 @@ async function createAbsence(
   context: MutationContext,
   input: z.output<typeof createAbsenceInputSchema>,
 ): Promise<void> {
+  await assertCurrentPersons(store, 'personId', [input.personId]);
+  await assertAbsenceEditable(store, context, input.personId);
   const state = getAbsenceState(input, context.today);
-  const absence = { ...input, householdId: context.householdId, state };
-  await assertCurrentPersons(store, 'personId', [absence.personId]);
-  await assertAbsenceEditable(store, context, absence.personId);
-  await assertValidAbsence(store, absence);
+  const absence = await resolveAbsence(store, {
+    ...input,
+    householdId: context.householdId,
+    state,
+  });
   await store.insertRows('absences', [absence]);
   await refreshCover(store, absence, context.today, absence.coverOverrides.length > 0);
 }
@@ -84,11 +98,10 @@ async function updateAbsence(
   { id, ...changes }: z.output<typeof updateAbsenceInputSchema>,
 ): Promise<void> {
   const storedAbsence = await requireRow(store, 'absences', id);
-  const absence = { ...storedAbsence, ...changes };
-  await assertAbsenceEditable(store, context, absence.personId);
-  await assertValidAbsence(store, absence);
+  await assertAbsenceEditable(store, context, storedAbsence.personId);
+  const absence = await resolveAbsence(store, { ...storedAbsence, ...changes });
   await store.updateRow('absences', id, {
-    ...changes,
+    ...pickChangedFields(storedAbsence, absence),
     state: getAbsenceState(absence, context.today),
   });
   const combinedPeriod = {

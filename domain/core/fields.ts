@@ -77,6 +77,9 @@ export const titleSchema = createTextSchema(MAX_TITLE_LENGTH).refine(
 
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
+/** A row field that a create request cannot set. A value is refused instead of being dropped. */
+export const unsetFieldSchema = z.null().default(null);
+
 /** The fields with which every row schema starts. */
 export const rowKeyFields = { id: idSchema, householdId: idSchema };
 

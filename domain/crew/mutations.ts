@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { hasFields } from '../core/changedFields';
 import { createForbiddenError, RequestError } from '../core/errors';
-import { idSchema, titleSchema } from '../core/fields';
+import { idSchema, timeSchema, titleSchema, unsetFieldSchema } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
 import { assertWritable } from '../subscription/status';
@@ -10,12 +10,17 @@ import { PERSON_DEFAULTS, personSchema } from './rows';
 
 export const MAX_MANAGED_PERSON_COUNT = 30;
 
-export const createManagedPersonInputSchema = z.object({
+const createManagedPersonInputSchema = z.object({
   id: idSchema,
   role: z.literal('managed').default('managed'),
   displayName: titleSchema,
   /** Defaults to the Owner. */
   carerId: idSchema.nullable().default(null),
+  quietStart: timeSchema.default(PERSON_DEFAULTS.quietStart),
+  quietEnd: timeSchema.default(PERSON_DEFAULTS.quietEnd),
+  allowImportant: z.boolean().default(PERSON_DEFAULTS.allowImportant),
+  authUserId: unsetFieldSchema,
+  pushToken: unsetFieldSchema,
 });
 
 const updatePersonInputSchema = personSchema

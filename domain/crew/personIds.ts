@@ -25,6 +25,16 @@ export async function resolvePersonIds(
   return personIds.filter(id => personsById.get(id)?.removedAt === null);
 }
 
+/** Like `resolvePersonIds` for one optional id. A removed person becomes null. */
+export async function resolvePersonId(
+  store: Store,
+  fieldName: string,
+  personId: string | null,
+): Promise<string | null> {
+  const [currentId] = await resolvePersonIds(store, fieldName, personId === null ? [] : [personId]);
+  return currentId ?? null;
+}
+
 /** A managed person has no login, so a row cannot be shared with one. */
 export function resolveReaderIds(
   store: Store,

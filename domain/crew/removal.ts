@@ -4,6 +4,7 @@ import { idSchema } from '../core/fields';
 import type { MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
 import { handOverTasks } from '../tasks/handOverTasks';
+import { removeTraveller } from '../travel/removeTraveller';
 import { assertAppUser, assertOwner } from './persons';
 
 export const removePersonInputSchema = z.object({
@@ -48,6 +49,7 @@ export async function handOverDuties(
   await assertAppUser(store, 'successorId', successorId);
 
   await handOverTasks(store, context, { personId: person.id, successorId });
+  await removeTraveller(store, person.id, context.today);
   for (const managedPerson of await store.listRows('persons', { carerId: person.id })) {
     await store.updateRow('persons', managedPerson.id, { carerId: successorId });
   }

@@ -3,7 +3,7 @@ import { createForbiddenError, RequestError } from '../core/errors';
 import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type Actor, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
-import { assertKnownPersons } from './knownPersons';
+import { assertKnownPersons } from '../crew/knownPersons';
 import { canEditRepayment, canReadRepayment, loadRepresentedIds } from './permissions';
 import { repaymentFields, type Repayment } from './rows';
 

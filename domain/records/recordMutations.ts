@@ -4,7 +4,7 @@ import { createForbiddenError } from '../core/errors';
 import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { deleteMatchingRows, requireRow, type Store } from '../core/store';
-import { assertCurrentPersons } from '../crew/persons';
+import { assertKnownPersons } from '../crew/knownPersons';
 import { isAudienceSubset, isShareableArea, resolveAudience } from './audience';
 import { requireEditableRecord } from './permissions';
 import {
@@ -30,6 +30,8 @@ const createRecordInputSchema = z.object({
   phoneNumber: recordContentFields.phoneNumber.default(''),
   sharedWith: audienceSchema.shape.sharedWith.default([]),
   isSharedWithHousehold: audienceSchema.shape.isSharedWithHousehold.default(false),
+  /** Only an upload adds one. */
+  attachments: z.array(idSchema).max(0).default([]),
 });
 
 const updateRecordInputSchema = z
@@ -45,7 +47,7 @@ async function resolveOwnerId(
   area: RecordArea,
   subjectId: string,
 ): Promise<string> {
-  await assertCurrentPersons(store, 'subjectId', [subjectId]);
+  await assertKnownPersons(store, { subjectId: [subjectId] });
   const subject = await requireRow(store, 'persons', subjectId);
   if (subject.role !== 'managed' || !isShareableArea(area)) {
     return authorId;
@@ -69,7 +71,6 @@ async function createRecord(
       householdId: context.householdId,
       ownerId: await resolveOwnerId(store, context.personId, input.area, subjectId),
       subjectId,
-      attachments: [],
       updatedAt: context.editedAt,
     },
   ]);

@@ -4,6 +4,7 @@ import { RequestError } from '../core/errors';
 import { idSchema, rowIdInputSchema, titleSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { requireRow, type RowChanges, type Store } from '../core/store';
+import { getLaterDate } from '../dates/calendarDates';
 import { STAY_DIRECTIONS, type RegularStayItem } from './rows';
 import {
   buildStayLists,
@@ -13,12 +14,20 @@ import {
 } from './stayLists';
 
 const MAX_LIST_ITEM_COUNT = 500;
+const MAX_ITEM_ORDER = 1_000_000;
+
+export const newItemFields = {
+  text: titleSchema,
+  checked: z.boolean().optional(),
+  /** Defaults to the end of the list. */
+  order: z.int().min(0).max(MAX_ITEM_ORDER).optional(),
+};
 
 const createItemInputSchema = z.object({
   id: idSchema,
   stayId: idSchema,
   direction: z.enum(STAY_DIRECTIONS),
-  text: titleSchema,
+  ...newItemFields,
 });
 type NewItem = z.output<typeof createItemInputSchema>;
 
@@ -38,9 +47,9 @@ async function loadStayLists(store: Store, stayId: string): Promise<StayLists> {
   return buildStayLists(await store.listRows('regularStayItems', { stayId }), stayId);
 }
 
-async function appendItems(
+export async function appendItems(
   store: Store,
-  { householdId }: MutationContext,
+  { householdId, editedAt }: MutationContext,
   list: RegularStayItem[],
   newItems: NewItem[],
 ): Promise<void> {
@@ -50,11 +59,11 @@ async function appendItems(
   const firstOrder = getNextOrder(list);
   await store.insertRows(
     'regularStayItems',
-    newItems.map((item, index) => ({
+    newItems.map(({ checked, order, ...item }, index) => ({
       ...item,
       householdId,
-      order: firstOrder + index,
-      checkedAt: null,
+      order: order ?? firstOrder + index,
+      checkedAt: checked ? editedAt : null,
     })),
   );
 }
@@ -70,12 +79,14 @@ async function createRegularStayItem(
 
 async function updateRegularStayItem(
   store: Store,
-  context: MutationContext,
+  { editedAt }: MutationContext,
   { id, text, checked }: z.output<typeof updateItemInputSchema>,
 ): Promise<void> {
+  const { checkedAt } = await requireRow(store, 'regularStayItems', id);
   const changes: RowChanges<'regularStayItems'> = { text };
   if (checked !== undefined) {
-    changes.checkedAt = checked ? context.editedAt : null;
+    // A tick that syncs late must not replace a newer one, which can follow a reset.
+    changes.checkedAt = checked ? getLaterDate(checkedAt ?? editedAt, editedAt) : null;
   }
   await store.updateRow('regularStayItems', id, changes);
 }
@@ -130,6 +141,7 @@ export const stayItemMutations = {
     path: '/regular-stay-items/:id',
     inputSchema: updateItemInputSchema,
     execute: updateRegularStayItem,
+    tickFieldName: 'checked',
   }),
   deleteRegularStayItem: defineMutation({
     method: 'DELETE',

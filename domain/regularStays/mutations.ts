@@ -1,24 +1,41 @@
 import { z } from 'zod';
 import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
+import { deriveId } from '../core/ids';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { deleteMatchingRows, requireRow, type Store } from '../core/store';
-import { stayItemMutations } from './itemMutations';
-import { regularStayFields } from './rows';
+import { appendItems, newItemFields, stayItemMutations } from './itemMutations';
+import { regularStayFields, STAY_DIRECTIONS } from './rows';
+
+const newListSchema = z.array(z.object({ id: idSchema.optional(), ...newItemFields })).default([]);
 
 const createStayInputSchema = z.object({
   id: idSchema,
   name: regularStayFields.name,
   frequency: regularStayFields.frequency.default(''),
+  goingItems: newListSchema,
+  returningItems: newListSchema,
 });
 
 const updateStayInputSchema = z.strictObject(regularStayFields).partial().extend({ id: idSchema });
 
 async function createRegularStay(
   store: Store,
-  { householdId }: MutationContext,
-  input: z.output<typeof createStayInputSchema>,
+  context: MutationContext,
+  { goingItems, returningItems, ...stay }: z.output<typeof createStayInputSchema>,
 ): Promise<void> {
-  await store.insertRows('regularStays', [{ ...input, householdId, resetAt: null }]);
+  await store.insertRows('regularStays', [
+    { ...stay, householdId: context.householdId, resetAt: null },
+  ]);
+  const lists = { going: goingItems, returning: returningItems };
+  for (const direction of STAY_DIRECTIONS) {
+    const items = lists[direction].map((item, index) => ({
+      ...item,
+      id: item.id ?? deriveId('regularStayItem', stay.id, direction, String(index)),
+      stayId: stay.id,
+      direction,
+    }));
+    await appendItems(store, context, [], items);
+  }
 }
 
 async function updateRegularStay(

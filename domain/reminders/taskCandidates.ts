@@ -15,7 +15,12 @@ export function listTaskCandidates(tables: Tables, scope: CandidateScope): Remin
       continue;
     }
     const task = tables.tasks.get(occurrence.taskId);
-    if (task?.reminderTime && task.deletedOn === null) {
+    if (!task?.reminderTime || task.deletedOn !== null) {
+      continue;
+    }
+    const dueAt = toInstant(dueDate, task.reminderTime, scope.timezone);
+    // Without its seconds, so that a time within the minute of the edit still counts.
+    if (dueAt >= (task.reminderSetAt?.slice(0, 16) ?? '')) {
       candidates.push({
         kind: 'task',
         sourceId: task.seriesId,
@@ -24,7 +29,7 @@ export function listTaskCandidates(tables: Tables, scope: CandidateScope): Remin
         key: `${task.seriesId}/${dueDate}/${task.reminderTime}`,
         subjectId: occurrence.assigneeId,
         important: task.important,
-        dueAt: toInstant(dueDate, task.reminderTime, scope.timezone),
+        dueAt,
       });
     }
   }

@@ -2,6 +2,7 @@ import { applyCover, getResponsiblePersonId } from '../absences/cover';
 import type { Absence } from '../absences/rows';
 import type { MutationContext } from '../core/mutation';
 import { deleteMatchingRows, type Store } from '../core/store';
+import { deriveOccurrenceId } from './planOccurrences';
 import type { Task } from './rows';
 import { saveRows } from './saveRows';
 import { saveSeries } from './saveSeries';
@@ -40,10 +41,34 @@ async function handOverAbsences(store: Store, handover: Handover, today: string)
   await saveRows(store, 'absences', absences, nextAbsences);
 }
 
+/** Whether `task` occurs once, and the person has already done or skipped their part. */
+async function isFinishedBy(store: Store, task: Task, personId: string): Promise<boolean> {
+  if (task.rrule !== null) {
+    return false;
+  }
+  const occurrenceId = deriveOccurrenceId(task.seriesId, task.anchorDate, personId);
+  const occurrence = await store.getRow('taskOccurrences', occurrenceId);
+  return occurrence !== null && occurrence.status !== 'pending' && !occurrence.isSkippedByAbsence;
+}
+
+async function handOverEditRights(
+  store: Store,
+  { personId, successorId }: Handover,
+): Promise<void> {
+  for (const { id } of await store.listRows('tasks', { createdBy: personId, deletedOn: null })) {
+    await store.updateRow('tasks', id, { createdBy: successorId });
+  }
+}
+
 async function handOverSeries(store: Store, handover: Handover, today: string): Promise<void> {
   const tasks = await store.listRows('tasks', { deletedOn: null });
-  const assignedTasks = tasks.filter(task => task.assigneeIds.includes(handover.personId));
-  for (const seriesId of new Set(assignedTasks.map(task => task.seriesId))) {
+  const seriesIds = new Set<string>();
+  for (const task of tasks.filter(({ assigneeIds }) => assigneeIds.includes(handover.personId))) {
+    if (!(await isFinishedBy(store, task, handover.personId))) {
+      seriesIds.add(task.seriesId);
+    }
+  }
+  for (const seriesId of seriesIds) {
     const versions = await loadVersions(store, seriesId);
     const nextVersions = versions.map(version => replaceAssignee(version, handover));
     await saveSeries(store, { versions }, nextVersions, today);
@@ -71,8 +96,9 @@ async function handOverOccurrences(
 }
 
 /**
- * Passes a departing person's tasks, open occurrences and cover duties to `successorId`, and
- * deletes their unfinished absences. Completions keep their name. `store` must reach every row.
+ * Passes a departing person's tasks, open occurrences, cover duties and edit rights to
+ * `successorId`, and deletes their unfinished absences. Completions keep their name.
+ * `store` must reach every row.
  */
 export async function handOverTasks(
   store: Store,
@@ -82,4 +108,5 @@ export async function handOverTasks(
   await handOverAbsences(store, handover, today);
   await handOverSeries(store, handover, today);
   await handOverOccurrences(store, handover);
+  await handOverEditRights(store, handover);
 }

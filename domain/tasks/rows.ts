@@ -48,11 +48,14 @@ const taskSchema = z.object({
   deletedOn: dateSchema.nullable(),
   /** The date of the latest schedule edit. An edit that syncs late changes no earlier occurrence. */
   rescheduledOn: dateSchema,
+  /** The latest edit of `reminderTime`. An earlier instant causes no reminder. */
+  reminderSetAt: instantSchema.nullable(),
   /** The first due date that generation has not reached, or null if none remains. */
   nextGenerationDate: dateSchema.nullable(),
 });
 export type Task = z.output<typeof taskSchema>;
 export type TaskValues = Pick<Task, keyof typeof taskFields>;
+export type TaskChanges = Partial<TaskValues & Pick<Task, 'reminderSetAt'>>;
 
 const taskOccurrenceSchema = z.object({
   ...rowKeyFields,

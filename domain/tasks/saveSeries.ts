@@ -16,7 +16,7 @@ export interface StoredSeries {
   authorisingVersionId?: string;
 }
 
-const DESCRIPTIVE_FIELD_NAMES = ['title', 'kind', 'reminderTime', 'important'];
+const DESCRIPTIVE_FIELD_NAMES = ['title', 'kind', 'reminderTime', 'reminderSetAt', 'important'];
 
 function hasScheduleChanges(versions: readonly Task[], nextVersions: readonly Task[]): boolean {
   return nextVersions

@@ -2,7 +2,7 @@ import { RequestError } from '../core/errors';
 import { assertRangeOrder } from '../core/validation';
 import { getLaterDate } from '../dates/calendarDates';
 import { alignStartDate, getUntilDate, removeRuleEnd } from '../recurrence/recurrenceRule';
-import type { Task, TaskValues } from './rows';
+import type { Task, TaskChanges } from './rows';
 import { getEffectiveDate, getVersionOn } from './series';
 
 type Schedule = Pick<Task, 'rrule' | 'startDate' | 'anchorDate'>;
@@ -51,7 +51,7 @@ function clampStartDate(versions: readonly Task[], version: Task, startDate: str
 /** Returns the schedule from `effectiveDate` onward, or null if `changes` do not concern it. */
 function resolveSchedule(
   versions: readonly Task[],
-  changes: Partial<TaskValues>,
+  changes: TaskChanges,
   effectiveDate: string,
 ): Schedule | null {
   if (changes.rrule === undefined && changes.startDate === undefined && changes.kind !== 'oneoff') {
@@ -74,7 +74,7 @@ function resolveSchedule(
 /** Applies `changes` to the version in force on `effectiveDate` and to every later one. */
 export function changeVersions(
   versions: readonly Task[],
-  changes: Partial<TaskValues>,
+  changes: TaskChanges,
   effectiveDate: string,
 ): Task[] {
   const firstIndex = versions.indexOf(getVersionOn(versions, effectiveDate));

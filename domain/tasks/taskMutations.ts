@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { RequestError } from '../core/errors';
-import { dateSchema, idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
+import {
+  dateSchema,
+  idSchema,
+  rowIdInputSchema,
+  unsetFieldSchema,
+  type RowIdInput,
+} from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import type { Store } from '../core/store';
-import { assertCurrentPersons } from '../crew/persons';
+import { resolvePersonIds } from '../crew/personIds';
 import { alignStartDate } from '../recurrence/recurrenceRule';
 import { requireEditableSeries } from './permissions';
-import { taskFields, type Task } from './rows';
+import { taskFields, type Task, type TaskChanges } from './rows';
 import { deleteSeries, saveSeries } from './saveSeries';
 import { changeVersions, splitVersions } from './seriesChanges';
 
@@ -23,6 +29,8 @@ const createTaskInputSchema = z.object({
   important: taskFields.important.default(false),
   pausedFrom: dateSchema.nullable().default(null),
   pausedUntil: dateSchema.nullable().default(null),
+  supersededOn: unsetFieldSchema,
+  nextVersionId: unsetFieldSchema,
 });
 
 const changedFieldsSchema = z.strictObject(taskFields).partial();
@@ -36,35 +44,51 @@ const changeFromDateInputSchema = z.object({
   changedFields: changedFieldsSchema,
 });
 
+/** The assignees stay unchanged if every requested one has since been removed. */
+async function resolveChanges(
+  store: Store,
+  { editedAt }: MutationContext,
+  { assigneeIds = [], ...fields }: z.output<typeof changedFieldsSchema>,
+): Promise<TaskChanges> {
+  const changes: TaskChanges = fields;
+  const currentIds = await resolvePersonIds(store, 'assigneeIds', assigneeIds);
+  if (currentIds.length > 0) {
+    changes.assigneeIds = currentIds;
+  }
+  if (fields.reminderTime !== undefined) {
+    changes.reminderSetAt = editedAt;
+  }
+  return changes;
+}
+
 async function createTask(
   store: Store,
   context: MutationContext,
   input: z.output<typeof createTaskInputSchema>,
 ): Promise<void> {
+  const assigneeIds = await resolvePersonIds(store, 'assigneeIds', input.assigneeIds ?? []);
   const task: Task = {
     ...input,
     householdId: context.householdId,
-    assigneeIds: input.assigneeIds ?? [context.personId],
+    assigneeIds: assigneeIds.length > 0 ? assigneeIds : [context.personId],
     seriesId: input.id,
     createdBy: context.personId,
     anchorDate: alignStartDate(input),
-    supersededOn: null,
-    nextVersionId: null,
     deletedOn: null,
     rescheduledOn: context.today,
+    reminderSetAt: input.reminderTime === null ? null : context.editedAt,
     nextGenerationDate: null,
   };
-  await assertCurrentPersons(store, 'assigneeIds', task.assigneeIds);
   await saveSeries(store, { versions: [] }, [task], context.today);
 }
 
 async function updateTask(
   store: Store,
   context: MutationContext,
-  { id, ...changes }: z.output<typeof updateTaskInputSchema>,
+  { id, ...changedFields }: z.output<typeof updateTaskInputSchema>,
 ): Promise<void> {
   const series = await requireEditableSeries(store, context, id);
-  await assertCurrentPersons(store, 'assigneeIds', changes.assigneeIds ?? []);
+  const changes = await resolveChanges(store, context, changedFields);
   const nextVersions = changeVersions(series.versions, changes, context.today);
   await saveSeries(store, series, nextVersions, context.today);
 }
@@ -85,9 +109,9 @@ async function changeTaskFromDate(
       `a task has at most ${MAX_VERSION_COUNT} versions`,
     );
   }
-  await assertCurrentPersons(store, 'assigneeIds', changedFields.assigneeIds ?? []);
+  const changes = await resolveChanges(store, context, changedFields);
   const versions = splitVersions(series.versions, effectiveDate, nextVersionId);
-  const nextVersions = changeVersions(versions, changedFields, effectiveDate);
+  const nextVersions = changeVersions(versions, changes, effectiveDate);
   await saveSeries(store, series, nextVersions, context.today);
 }
 

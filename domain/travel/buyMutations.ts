@@ -109,6 +109,7 @@ export const buyMutations = {
     path: '/buy-items/:id',
     inputSchema: updateBuyItemInputSchema,
     execute: updateBuyItem,
+    tickFieldName: 'done',
   }),
   deleteBuyItem: defineMutation({
     method: 'DELETE',

@@ -108,6 +108,7 @@ export const checkMutations = {
     path: '/check-items/:id',
     inputSchema: updateCheckItemInputSchema,
     execute: updateCheckItem,
+    tickFieldName: 'done',
   }),
   keepCheckItem: defineMutation({
     method: 'POST',

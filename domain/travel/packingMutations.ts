@@ -5,7 +5,7 @@ import { deriveId } from '../core/ids';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { deleteMatchingRows, requireRow, type Store } from '../core/store';
 import { describeRule } from '../core/validation';
-import { assertCurrentPersons } from '../crew/persons';
+import { resolvePersonId } from '../crew/personIds';
 import { DEFAULT_CATEGORY } from '../money/rows';
 import { upsertLinkedBuyItem } from './buyMutations';
 import { packingItemFields, type PackingItem } from './rows';
@@ -45,10 +45,10 @@ async function createPackingItem(
   if (tripId !== null) {
     await requireRow(store, 'trips', tripId);
   }
-  await assertCurrentPersons(store, 'personId', personId ? [personId] : []);
   const item: PackingItem = {
     ...input,
     householdId: context.householdId,
+    personId: await resolvePersonId(store, 'personId', personId),
     permanent: tripId === null,
     permanentItemId: null,
     isPurchaseRequired: input.isPurchaseRequired && !input.packed,
@@ -66,9 +66,9 @@ async function updatePackingItem(
   { id, ...changes }: z.output<typeof updatePackingItemInputSchema>,
 ): Promise<void> {
   const item = { ...(await requireRow(store, 'packingItems', id)), ...changes };
-  await assertCurrentPersons(store, 'personId', changes.personId ? [changes.personId] : []);
+  const personId = changes.personId && (await resolvePersonId(store, 'personId', changes.personId));
   const isPurchaseRequired = item.isPurchaseRequired && !item.packed;
-  await store.updateRow('packingItems', id, { ...changes, isPurchaseRequired });
+  await store.updateRow('packingItems', id, { ...changes, personId, isPurchaseRequired });
   if (changes.packed === true || changes.isPurchaseRequired === false) {
     await deleteMatchingRows(store, 'buyItems', { packingItemId: id });
   } else if (isPurchaseRequired && ('isPurchaseRequired' in changes || 'text' in changes)) {
@@ -124,6 +124,7 @@ export const packingMutations = {
     path: '/packing-items/:id',
     inputSchema: updatePackingItemInputSchema,
     execute: updatePackingItem,
+    tickFieldName: 'packed',
   }),
   keepPackingItem: defineMutation({
     method: 'POST',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
+import { idSchema, rowIdInputSchema, unsetFieldSchema, type RowIdInput } from '../core/fields';
 import { deriveId } from '../core/ids';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
@@ -15,6 +15,7 @@ const createTripStayInputSchema = z.object({
   address: tripStayFields.address.default(''),
   phone: tripStayFields.phone.default(''),
   bookingReference: tripStayFields.bookingReference.default(''),
+  transactionId: unsetFieldSchema,
 });
 
 const updateTripStayInputSchema = z.strictObject(tripStayFields).partial().extend({ id: idSchema });
@@ -58,7 +59,7 @@ async function createTripStay(
   input: z.output<typeof createTripStayInputSchema>,
 ): Promise<void> {
   await requireRow(store, 'trips', input.tripId);
-  const stay: TripStay = { ...input, householdId: context.householdId, transactionId: null };
+  const stay: TripStay = { ...input, householdId: context.householdId };
   await store.insertRows('tripStays', [stay]);
   await reconcileTransaction(store, context, stay);
 }

@@ -4,7 +4,7 @@ import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { deleteMatchingRows, requireRow, type Store } from '../core/store';
 import { assertRangeOrder } from '../core/validation';
-import { assertCurrentPersons } from '../crew/persons';
+import { resolvePersonIds } from '../crew/personIds';
 import { copyMissingItems } from './copyLists';
 import { tripFields, type Trip } from './rows';
 import { canDeleteTrip } from './trips';
@@ -31,12 +31,12 @@ async function createTrip(
   const trip: Trip = {
     ...input,
     householdId: context.householdId,
+    travellerIds: await resolvePersonIds(store, 'travellerIds', input.travellerIds),
     createdBy: context.personId,
     completedAt: null,
     resetAt: null,
   };
   assertDateOrder(trip);
-  await assertCurrentPersons(store, 'travellerIds', trip.travellerIds);
   await store.insertRows('trips', [trip]);
   await copyMissingItems(store, trip);
 }
@@ -49,8 +49,9 @@ async function updateTrip(
   const previousTrip = await requireRow(store, 'trips', id);
   const trip = { ...previousTrip, ...changes };
   assertDateOrder(trip);
-  await assertCurrentPersons(store, 'travellerIds', changes.travellerIds ?? []);
-  await store.updateRow('trips', id, changes);
+  const travellerIds =
+    changes.travellerIds && (await resolvePersonIds(store, 'travellerIds', changes.travellerIds));
+  await store.updateRow('trips', id, { ...changes, travellerIds });
   if (trip.setupType !== previousTrip.setupType) {
     await copyMissingItems(store, trip);
   }

@@ -10,6 +10,7 @@ create table tasks (
   start_date date not null,
   rrule text,
   reminder_time time_of_day,
+  reminder_set_at timestamptz,
   important boolean not null,
   series_id uuid not null,
   created_by uuid not null,
@@ -57,7 +58,8 @@ grant execute on function can_edit_task_series to homeroam_request;
 grant select, insert, delete,
   update (
     title, kind, assignee_ids, assignment_mode, start_date, rrule, reminder_time, important, anchor_date,
-    paused_from, paused_until, superseded_on, next_version_id, deleted_on, rescheduled_on, next_generation_date
+    paused_from, paused_until, superseded_on, next_version_id, deleted_on, rescheduled_on, next_generation_date,
+  reminder_set_at
   )
   on tasks to homeroam_request;
 

@@ -46,6 +46,14 @@ it('ignores a reset that syncs after a newer one', async () => {
   expect(countCheckedItems()).toBe(0);
 });
 
+it('keeps a tick of this visit when one of the previous visit syncs after it', async () => {
+  const tick = { id: await createItem('Teddy'), checked: true };
+  await household.mutate('startNextVisit', { id: stayId });
+  await household.mutate('updateRegularStayItem', tick, { editDate: '2027-01-12' });
+  await household.mutate('updateRegularStayItem', tick, { editDate: '2027-01-10' });
+  expect(countCheckedItems()).toBe(1);
+});
+
 it('copies each missing going item once', async () => {
   await createItem('Teddy');
   await createItem('Hat');

@@ -87,6 +87,22 @@ it.each([
   expect(await listDelivered(owner)).toEqual([]);
 });
 
+it('delivers nothing for a time before the task was created', async () => {
+  const owner = await createOwner(server);
+  await addTask(owner, { reminderTime: '08:00' });
+  await advanceTo(server, '10:00');
+  expect(await listDelivered(owner)).toEqual([]);
+});
+
+it('delivers nothing for a new time that has already passed', async () => {
+  const owner = await createOwner(server);
+  const { taskId: id } = await addTask(owner);
+  await advanceTo(server, '12:00');
+  await owner.mutate('updateTask', { id, reminderTime: '11:00' });
+  await advanceTo(server, '12:10');
+  expect(await listDelivered(owner)).toEqual([]);
+});
+
 it('delivers once after a tick is undone', async () => {
   const owner = await createOwner(server);
   const { occurrenceId: id } = await addTask(owner);

@@ -1,7 +1,7 @@
 import { RequestError } from '../core/errors';
 import type { Store } from '../core/store';
 
-/** Throws unless every id is a person of the household. Removed persons keep their balances. */
+/** Throws unless every id is a person of the household, current or removed. */
 export async function assertKnownPersons(
   store: Store,
   idsByFieldName: Record<string, readonly string[]>,
