@@ -37,3 +37,7 @@ body,
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

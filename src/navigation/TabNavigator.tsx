@@ -10,11 +10,13 @@ const Tab = createBottomTabNavigator();
 
 /** Holds the tabs of both modes, so that each keeps its state. The bar shows the current mode's. */
 export function TabNavigator(): ReactElement {
+  // Android's Back returns to the first route, which must therefore be the current mode's first tab.
+  const firstTabName = MODE_TABS[useTheme().mode][0].name;
+  const orderedTabs = { [firstTabName]: SCREEN_GROUPS.tabs[firstTabName], ...SCREEN_GROUPS.tabs };
   return (
     <>
       <Tab.Navigator
-        initialRouteName={MODE_TABS[useTheme().mode][0].name}
-        backBehavior="none"
+        backBehavior="firstRoute"
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
         screenLayout={({ route, children }) => (
           <SignedInChrome routeName={route.name} isTab>
@@ -28,7 +30,7 @@ export function TabNavigator(): ReactElement {
           />
         )}
       >
-        {Object.entries(SCREEN_GROUPS.tabs).map(([name, component]) => (
+        {Object.entries(orderedTabs).map(([name, component]) => (
           <Tab.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Tab.Navigator>

@@ -59,7 +59,7 @@ export function MonthCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="heading">
+        <Text role="heading" accessibilityLiveRegion="polite" variant="heading">
           {width < FULL_TITLE_MIN_WIDTH
             ? toUtcMoment(selectedDate).format('MMM YYYY')
             : formatMonth(selectedDate)}

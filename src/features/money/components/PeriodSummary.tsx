@@ -48,7 +48,12 @@ export function PeriodSummary({
   return (
     <Card>
       <View style={styles.periodLine}>
-        <Text role="heading" aria-live="polite" variant="heading" style={styles.period}>
+        <Text
+          role="heading"
+          accessibilityLiveRegion="polite"
+          variant="heading"
+          style={styles.period}
+        >
           {formatPeriod(budget, range, today)}
         </Text>
         <IconButton

@@ -62,7 +62,7 @@ export function PhotoViewerView({
             isDisabled={photoIndex === 0}
             onPress={() => moveSelection(-1)}
           />
-          <Text aria-live="polite" variant="label" align="center">
+          <Text accessibilityLiveRegion="polite" variant="label" align="center">
             {positionText}
           </Text>
           <IconButton

@@ -2,7 +2,7 @@ import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReminderSource } from '../../../../domain/reminders/reminder';
-import { showErrorToast, showToast } from '../../../components';
+import { closeAllSheets, showErrorToast, showToast } from '../../../components';
 import { describeReminder } from '../../../push/describeReminder';
 import type { ReminderState } from '../../../push/ReminderScheduler';
 import type { PushReminder } from '../../../services/push';
@@ -30,7 +30,8 @@ export function ReminderHost(): null {
 
   function openReminder(id: string, source: ReminderSource): void {
     markRead([id]);
-    openSource(source);
+    // An open sheet would cover the source, and could not close once its tab is frozen.
+    void closeAllSheets().then(() => openSource(source));
   }
 
   const handleTap = useEffectEvent((reminder: PushReminder) => {
