@@ -108,7 +108,9 @@ export function PhotoSection({
               title={t(`photos.${source}`)}
               titleColor="primary"
               trailing={
-                activeSource === source && <ActivityIndicator aria-label={t('common:loading')} />
+                activeSource === source && (
+                  <ActivityIndicator accessible accessibilityLabel={t('common:loading')} />
+                )
               }
               onPress={activeSource === null ? () => pickPhotos(source) : undefined}
             />

@@ -20,7 +20,11 @@ export function ExportRow({ onExport }: { onExport: () => Promise<void> }): Reac
       subtitle={t('export.description')}
       trailing={
         isPending ? (
-          <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel={t('common:loading')}
+            color={colors.primary}
+          />
         ) : undefined
       }
       onPress={isPending ? undefined : startExport}
