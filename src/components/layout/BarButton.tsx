@@ -29,13 +29,14 @@ export function BarButton({
   onPress,
 }: BarButtonProps): ReactElement {
   const styles = useStyles();
+  const isTab = isSelected !== undefined;
   return (
     <FlatTouchable
-      role={isSelected === undefined ? 'button' : 'tab'}
+      role={isTab ? 'tab' : 'button'}
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isTab && styles.tab]}
     >
       <Icon icon={icon} size={22} color={color} />
       <Text variant="caption" color={color}>
@@ -54,13 +55,14 @@ export function BarButton({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    flexGrow: 1,
     minWidth: minHeight.touchTarget,
     minHeight: minHeight.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
   },
+  // Only a tab grows: unlike CSS, Yoga widens a content-sized row to the full width if a child grows.
+  tab: { flexGrow: 1 },
   count: {
     position: 'absolute',
     top: -spacing.xs,
