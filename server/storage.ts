@@ -97,6 +97,8 @@ export interface HouseholdJobContext {
   /** Reads and writes every row of the household, private rows included. */
   store: Store;
   now: Date;
+  /** When the household's job last succeeded, or before that when it was first due. */
+  previousJobAt: string;
 }
 
 /** Returns the instant at which it is next due. */

@@ -143,9 +143,9 @@ async function updateTransaction(
 
 async function isUnsharingUpdate(
   store: Store,
-  { id, sharedWith, ...otherChanges }: UpdateTransactionInput,
+  { id, sharedWith, shareCents = [], ...otherChanges }: UpdateTransactionInput,
 ): Promise<boolean> {
-  if (sharedWith === undefined || hasFields(otherChanges)) {
+  if (sharedWith === undefined || shareCents.length > 0 || hasFields(otherChanges)) {
     return false;
   }
   const transaction = await requireRow(store, 'transactions', id);

@@ -19,7 +19,13 @@ export function buildReminderNotification({
   return { ...fields, deliveredAt: deliverAt, readAt: null };
 }
 
+/** A notification that was delivered at or before this instant has expired. */
+export function getNotificationExpiry(now: Date): string {
+  return new Date(now.getTime() - RETENTION_DURATION_MS).toISOString();
+}
+
 export function deleteExpiredNotifications(store: Store, now: Date): Promise<void> {
-  const expiredAt = new Date(now.getTime() - RETENTION_DURATION_MS).toISOString();
-  return deleteMatchingRows(store, 'notifications', { deliveredAt: { lte: expiredAt } });
+  return deleteMatchingRows(store, 'notifications', {
+    deliveredAt: { lte: getNotificationExpiry(now) },
+  });
 }

@@ -1,8 +1,8 @@
 import type { Store } from '../core/store';
 import type { Household } from '../crew/rows';
-import { addDays } from '../dates/calendarDates';
+import { addDays, getEarlierDate, getLaterDate } from '../dates/calendarDates';
 import { getLocalDate, toInstant } from '../dates/zonedTime';
-import { buildReminderNotification } from '../notifications/notifications';
+import { buildReminderNotification, getNotificationExpiry } from '../notifications/notifications';
 import { getCatchUpStart, listReminders } from './listReminders';
 import { loadReminderTables } from './loadReminderTables';
 import type { Reminder } from './reminder';
@@ -29,10 +29,16 @@ export async function deliverReminders(
   store: Store,
   household: Household,
   now: Date,
+  previousRunAt: string,
 ): Promise<Date> {
   const tomorrow = addDays(getLocalDate(now, household.timezone), 1);
   const midnightTime = Date.parse(toInstant(tomorrow, '00:00', household.timezone));
-  const window = { after: getCatchUpStart(now), until: new Date(midnightTime - 1).toISOString() };
+  // After an outage, the window reaches back to the previous run.
+  const catchUpStart = getEarlierDate(previousRunAt, getCatchUpStart(now));
+  const window = {
+    after: getLaterDate(catchUpStart, getNotificationExpiry(now)),
+    until: new Date(midnightTime - 1).toISOString(),
+  };
   const tables = await loadReminderTables(store, household, window);
   const reminders = [...tables.persons.keys()].flatMap(id => listReminders(tables, id, window));
 

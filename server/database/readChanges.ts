@@ -18,6 +18,10 @@ const RETAINED_OCCURRENCES_STATEMENT = `${TABLES.taskOccurrences.selectStatement
     where household_id = $1 and due_date < $3 group by series_id
   ))`;
 
+const READABLE_IDS_STATEMENT = COLLECTION_NAMES.map(
+  name => `select from ${TABLES[name].tableName} where household_id = $1 and id = any($2)`,
+).join(' union all ');
+
 async function readSnapshot(connection: Connection, actor: Actor, now: Date): Promise<Changes> {
   const today = getLocalDate(now, actor.timezone);
   const rows: Partial<Record<CollectionName, Row[]>> = {};
@@ -72,6 +76,18 @@ async function readDelta(
   return { rows: rows as RowsByCollection, deletedIds };
 }
 
+/** A client can give rows of two collections one id. A phone would then delete both for either. */
+async function isAnyIdReadable(
+  connection: Connection,
+  householdId: string,
+  ids: string[],
+): Promise<boolean> {
+  if (ids.length === 0) {
+    return false;
+  }
+  return (await connection.query(READABLE_IDS_STATEMENT, [householdId, ids])).rowCount !== 0;
+}
+
 function isUsableCursor(
   cursor: SyncCursor,
   { actor, version, accessVersion }: RequestSession,
@@ -92,15 +108,18 @@ export async function readChanges(
 ): Promise<SyncResponse> {
   const nextCursor = formatSyncCursor({ ...session.actor, version: session.version });
   const cursor = parseSyncCursor(cursorText);
-  if (cursor === null || !isUsableCursor(cursor, session)) {
-    return {
-      cursor: nextCursor,
-      isSnapshot: true,
-      ...(await readSnapshot(connection, session.actor, now)),
-    };
+  if (cursor !== null && isUsableCursor(cursor, session)) {
+    const delta =
+      cursor.version === session.version
+        ? { rows: {}, deletedIds: [] }
+        : await readDelta(connection, cursor);
+    if (!(await isAnyIdReadable(connection, cursor.householdId, delta.deletedIds))) {
+      return { cursor: nextCursor, isSnapshot: false, ...delta };
+    }
   }
-  if (cursor.version === session.version) {
-    return { cursor: nextCursor, isSnapshot: false, rows: {}, deletedIds: [] };
-  }
-  return { cursor: nextCursor, isSnapshot: false, ...(await readDelta(connection, cursor)) };
+  return {
+    cursor: nextCursor,
+    isSnapshot: true,
+    ...(await readSnapshot(connection, session.actor, now)),
+  };
 }

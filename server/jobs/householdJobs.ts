@@ -31,9 +31,9 @@ const advanceTasks: JobStep = async ({ store, now }, household) => {
   return new Date(toInstant(addDays(today, 1), '00:00', household.timezone));
 };
 
-const advanceNotifications: JobStep = async ({ store, now }, household) => {
+const advanceNotifications: JobStep = async ({ store, now, previousJobAt }, household) => {
   await deleteExpiredNotifications(store, now);
-  return deliverReminders(store, household, now);
+  return deliverReminders(store, household, now, previousJobAt);
 };
 
 const JOB_STEPS = [advanceSubscription, advanceTasks, advanceNotifications];

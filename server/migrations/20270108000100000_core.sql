@@ -41,6 +41,7 @@ create table households (
   -- A cursor below it receives a snapshot.
   access_version bigint not null default 1,
   next_job_at timestamptz not null,
+  previous_job_at timestamptz,
   row_version bigint not null default 0
 );
 

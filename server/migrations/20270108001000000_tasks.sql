@@ -59,7 +59,7 @@ grant select, insert, delete,
   update (
     title, kind, assignee_ids, assignment_mode, start_date, rrule, reminder_time, important, anchor_date,
     paused_from, paused_until, superseded_on, next_version_id, deleted_on, rescheduled_on, next_generation_date,
-  reminder_set_at
+    reminder_set_at
   )
   on tasks to homeroam_request;
 

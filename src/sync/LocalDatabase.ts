@@ -121,6 +121,10 @@ export class LocalDatabase {
     return this.runUpdate(() => this.outbox.markFailed(entry, errorCode));
   }
 
+  applyUnsharing(entry: OutboxEntry): Promise<void> {
+    return this.runUpdate(() => this.outbox.applyUnsharing(entry));
+  }
+
   retryEntry(entryId: string): Promise<void> {
     return this.runUpdate(() => this.outbox.markPending(entryId));
   }

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../services/storage';
-import { listDependentEntries, type OutboxEntry } from './outboxEntry';
+import { listDependentEntries, overrideInput, type OutboxEntry } from './outboxEntry';
 import { getKeyPrefix, listKeys, readValues, removeKeys, writeValues } from './personStorage';
 
 // Storage cannot write and remove keys in one transaction, so a removal first writes this value.
@@ -50,6 +50,18 @@ export class Outbox {
       { ...failedEntry, failure: { errorCode, blockingEntryId: null } },
       ...listDependentEntries(failedEntry, laterEntries).map(entry => ({ ...entry, failure })),
     ]);
+  }
+
+  /** Unsharing overtakes the failed edits of its row, so their Retry must not restore its readers. */
+  async applyUnsharing(unsharingEntry: OutboxEntry): Promise<void> {
+    const overtakenEntries = this.listFailedEntries().filter(
+      entry =>
+        entry.sequenceNumber < unsharingEntry.sequenceNumber &&
+        entry.input.id === unsharingEntry.input.id,
+    );
+    for (const entry of overtakenEntries) {
+      await this.saveEntries([overrideInput(entry, unsharingEntry)]);
+    }
   }
 
   /** Queues a failed entry again, with the entries that it blocked. */

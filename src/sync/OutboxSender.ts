@@ -8,6 +8,17 @@ import type { LocalDatabase } from './LocalDatabase';
 import type { OutboxEntry } from './outboxEntry';
 import { RetryPolicy } from './RetryPolicy';
 
+/** A deletion or a tick holds nothing that is lost if another phone has deleted its row. */
+function isDeletionOrTick(
+  { method, tickFieldName }: Mutation,
+  { id, ...changes }: OutboxEntry['input'],
+): boolean {
+  if (tickFieldName === undefined) {
+    return method === 'DELETE';
+  }
+  return changes[tickFieldName] === true && Object.keys(changes).length === 1;
+}
+
 /** Sends the outbox in order, one entry at a time. */
 export class OutboxSender {
   /** These stay in the outbox, and so on the screen, until a sync brings their result. */
@@ -41,6 +52,9 @@ export class OutboxSender {
   private async sendEntry(entry: OutboxEntry, signal: AbortSignal): Promise<void> {
     const mutation: Mutation = mutations[entry.mutationName];
     const headers = { [IDEMPOTENCY_KEY_HEADER]: entry.id, [EDITED_AT_HEADER]: entry.editedAt };
+    if (entry.isUnsharing) {
+      await this.database.applyUnsharing(entry);
+    }
     try {
       await this.api.sendRequest({
         ...buildMutationRequest(mutation, entry.input),
@@ -51,7 +65,7 @@ export class OutboxSender {
       if (this.retryPolicy.shouldRetry(error)) {
         throw error;
       }
-      const isAlreadyDeleted = mutation.method === 'DELETE' && hasStatus(error, 404);
+      const isAlreadyDeleted = hasStatus(error, 404) && isDeletionOrTick(mutation, entry.input);
       if (!isAlreadyDeleted) {
         await this.database.failEntry(entry, getErrorCode(error));
         return;

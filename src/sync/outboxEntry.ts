@@ -32,3 +32,9 @@ export function listDependentEntries(
   }
   return dependentEntries;
 }
+
+/** Gives `entry` the values of `laterEntry` for the input fields that both set. */
+export function overrideInput(entry: OutboxEntry, laterEntry: OutboxEntry): OutboxEntry {
+  const commonFields = Object.entries(laterEntry.input).filter(([name]) => name in entry.input);
+  return { ...entry, input: { ...entry.input, ...Object.fromEntries(commonFields) } };
+}

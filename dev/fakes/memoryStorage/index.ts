@@ -35,7 +35,9 @@ function createMemoryJobs(state: MemoryState): JobStorage {
         return false;
       }
       await state.writeHousehold(householdId, async store => {
-        state.getHousehold(householdId).nextJobAt = await job({ householdId, store, now });
+        // This storage does not outlive its process, so no job follows an outage.
+        const context = { householdId, store, now, previousJobAt: now.toISOString() };
+        state.getHousehold(householdId).nextJobAt = await job(context);
       });
       return true;
     },

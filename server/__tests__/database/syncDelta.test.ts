@@ -1,6 +1,7 @@
 import { setUpTestServer } from '../../../dev/harness/__tests__/fixtures';
 import {
   addManagedPerson,
+  createInviteCode,
   createOwner,
   createTestHousehold,
 } from '../../../dev/harness/households';
@@ -27,6 +28,14 @@ it('lists a deleted row in deletedIds', async () => {
   const { cursor, rows } = await owner.sync();
   await owner.mutate('deleteTask', { id: task.id });
   expect((await owner.sync(cursor)).deletedIds).toContain(rows.taskOccurrences[0].id);
+});
+
+it('lists an invite in deletedIds once the cleanup has deleted it', async () => {
+  const owner = await createOwner(server);
+  await createInviteCode(owner);
+  const { cursor, rows } = await owner.sync();
+  await server.storage.jobs.deleteExpiredRows(new Date('2027-03-01T00:00:00Z'));
+  expect((await owner.sync(cursor)).deletedIds).toEqual([rows.invites[0].id]);
 });
 
 it('omits a recreated id from deletedIds', async () => {

@@ -137,7 +137,7 @@ it('delivers once when two servers run jobs at the same moment', async () => {
   expect(await listDelivered(owner)).toHaveLength(1);
 });
 
-it('delivers a reminder that fell due while the server was stopped', async () => {
+it('delivers a reminder that fell due while the server was stopped for days', async () => {
   const database = await createTestDatabase();
   const options = { databaseUrl: database.url, clock: new FakeClock() };
   options.clock.setNow(TEST_START_INSTANT);
@@ -146,9 +146,9 @@ it('delivers a reminder that fell due while the server was stopped', async () =>
   await addTask(owner);
   await firstServer.stop();
 
-  options.clock.setNow('2027-01-11T21:00:00Z');
+  options.clock.setNow('2027-01-14T21:00:00Z');
   const secondServer = await startFakedServer(options);
-  await advanceTo({ ...secondServer, ...options }, '08:00', '2027-01-12');
+  await advanceTo({ ...secondServer, ...options }, '08:00', '2027-01-15');
   const times = await listDeliveryTimes(new TestClient(secondServer.url, owner.token));
   await secondServer.stop();
   await database.drop();

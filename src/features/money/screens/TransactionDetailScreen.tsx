@@ -22,9 +22,11 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
       confirmLabel: t('transaction.stopSharing'),
     });
     if (isConfirmed) {
-      await mutate('updateTransaction', { id: transactionId, sharedWith: [] }).catch(
-        showErrorToast,
-      );
+      await mutate('updateTransaction', {
+        id: transactionId,
+        sharedWith: [],
+        shareCents: [],
+      }).catch(showErrorToast);
     }
   }
 
