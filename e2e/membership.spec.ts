@@ -59,6 +59,14 @@ test('a removed Member loses the shared tasks and keeps their note', async ({
   await expect(getButton(memberPhone, 'Gift ideas')).toBeVisible();
 });
 
+test("a removed Member's phone says so", async ({ server, openPhone }) => {
+  const { owner, member } = await createTestHousehold(server);
+  const phone = await openPhone(member);
+  await owner.sendRequest('POST', `/persons/${member.personId}/remove`);
+  await tapButton(phone, 'You were removed from your household');
+  await expect(phone.getByText(/You now have one of your own/)).toBeVisible();
+});
+
 test('someone who created a household by mistake joins another from the Paywall', async ({
   server,
   openPhone,

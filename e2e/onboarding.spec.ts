@@ -67,3 +67,14 @@ test('Join explains an expired code', async ({ server, openPhone }) => {
   await joinWithCode(phone, code);
   await expect(phone.getByRole('alert')).toContainText('That code has expired');
 });
+
+test('This Week prompts someone who joined by code to add an email', async ({
+  server,
+  openPhone,
+}) => {
+  const code = await createInviteCode(await createOwner(server));
+  const phone = await openPhone();
+  await joinWithCode(phone, code);
+  await tapButton(phone, /Add an email/);
+  await expect(phone.getByRole('textbox', { name: 'Email' })).toBeVisible();
+});

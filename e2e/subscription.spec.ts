@@ -23,6 +23,16 @@ test('after a lapse a Member can read but not edit, and is told to ask the Owner
   await expect(getButton(phone, 'Add task')).toBeHidden();
 });
 
+test('"Ask your Owner" closes when the Owner renews', async ({ server, openPhone }) => {
+  const { owner, member } = await createTestHousehold(server);
+  await setSubscription(owner, 'expired');
+  const phone = await openPhone(member);
+  await tapButton(phone, /Ask your Owner/);
+  await expect(phone.getByRole('heading', { name: 'Ask your Owner' })).toBeVisible();
+  await setSubscription(owner, 'active');
+  await expect(phone.getByRole('heading', { name: 'This week' })).toBeVisible();
+});
+
 test('renewing after a lapse restores editing', async ({ server, openPhone }) => {
   const owner = await createOwner(server);
   await setSubscription(owner, 'expired');

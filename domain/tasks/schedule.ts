@@ -30,6 +30,28 @@ export function hasUnfinishedPause({ pausedFrom, pausedUntil }: Pause, today: st
   return pausedFrom !== null && today <= (pausedUntil ?? today);
 }
 
+/** Lists at most `dateCount` dates of `recurrence` from `fromDate`, without those in `pause`. */
+export function listNextUnpausedDates(
+  recurrence: Recurrence,
+  pause: Pause,
+  fromDate: string,
+  dateCount: number,
+): string[] {
+  const dates = listNextDates({ ...recurrence, fromDate }, dateCount);
+  const pausedIndex = dates.findIndex(date => isPausedOn(pause, date));
+  if (pausedIndex === -1) {
+    return dates;
+  }
+  const resumedDates =
+    pause.pausedUntil === null
+      ? []
+      : listNextDates(
+          { ...recurrence, fromDate: addDays(pause.pausedUntil, 1) },
+          dateCount - pausedIndex,
+        );
+  return [...dates.slice(0, pausedIndex), ...resumedDates];
+}
+
 function isInForceOn(version: Task, date: string): boolean {
   const isSuperseded = version.supersededOn !== null && date >= version.supersededOn;
   return version.deletedOn === null && !isSuperseded && !isPausedOn(version, date);

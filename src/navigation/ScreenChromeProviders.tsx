@@ -4,7 +4,7 @@ import { getLocalDate } from '../../domain/dates/zonedTime';
 import { getGraceEnd } from '../../domain/subscription/status';
 import { ScreenChromeContext, type ScreenChrome } from '../components';
 import { openHelp } from '../features/help';
-import { useUnreadCount } from '../features/reminders';
+import { useHasUnreadRemovalNotice, useUnreadCount } from '../features/reminders';
 import { formatShortDate } from '../i18n/format';
 import { usePersonSession } from '../session/sessionContexts';
 import { usePreferences } from '../store/preferences';
@@ -48,6 +48,7 @@ function useAppStatus(): AppStatus {
     isOffline,
     syncErrorCode: errorCode,
     failedEditCount: useVisibleData(data => data.failedEntries.length) + useFailedPhotos().length,
+    wasRemoved: useHasUnreadRemovalNotice(),
     isReadOnly: subscriptionStatus === 'expired',
     isOwner: role === 'owner',
     graceEndText: graceEnd && formatShortDate(getLocalDate(graceEnd, timezone), today),

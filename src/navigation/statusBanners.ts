@@ -1,6 +1,7 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
+import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import type { BannerProps } from '../components';
 import { i18n } from '../i18n';
@@ -10,6 +11,8 @@ export interface AppStatus {
   isOffline?: boolean;
   syncErrorCode?: string | null;
   failedEditCount?: number;
+  /** True until the person reads the notice of their removal. */
+  wasRemoved?: boolean;
   isReadOnly?: boolean;
   isOwner?: boolean;
   /** Set during the grace period. */
@@ -18,9 +21,13 @@ export interface AppStatus {
 
 export function listStatusBanners(
   status: AppStatus,
-  onOpen: (routeName: 'UnsavedEdits' | 'Paywall') => void,
+  onOpen: (routeName: 'Inbox' | 'UnsavedEdits' | 'Paywall') => void,
 ): BannerProps[] {
   const banners: BannerProps[] = [];
+  if (status.wasRemoved) {
+    const message = i18n.t('reminders:notices.removedFromHousehold.title');
+    banners.push({ tone: 'warning', icon: faHouse, message, onPress: () => onOpen('Inbox') });
+  }
   if (status.isOffline) {
     banners.push({ tone: 'warning', icon: faCloudArrowUp, message: i18n.t('banners.offline') });
   }

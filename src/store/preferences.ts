@@ -12,6 +12,8 @@ export interface Preferences {
   /** The country whose emergency numbers Safety shows, or null for the household's. */
   visitedCountry: string | null;
   areHolidaysShown: boolean;
+  /** True from joining by code until This Week's prompt to add an email is opened. */
+  isEmailPromptDue: boolean;
 }
 
 export const usePreferences = create<Preferences>(() => ({
@@ -19,6 +21,7 @@ export const usePreferences = create<Preferences>(() => ({
   colorScheme: 'system',
   visitedCountry: null,
   areHolidaysShown: true,
+  isEmailPromptDue: false,
 }));
 
 export async function loadPreferences(storage: KeyValueStorage): Promise<void> {

@@ -8,6 +8,7 @@ import {
   MAX_RECURRENCE_INTERVAL,
   type Recurrence,
 } from '../../../domain/recurrence/recurrenceRule';
+import type { Pause } from '../../../domain/tasks/schedule';
 import { DateRow } from '../forms/DateTimeRow';
 import { useValidatedForm } from '../forms/useValidatedForm';
 import { Button } from '../ui/Button';
@@ -31,6 +32,8 @@ export interface RecurrenceEditorProps {
   today: string;
   /** The date from which an edit applies. The next dates and a new frequency start no earlier. */
   effectiveDate?: string;
+  /** The next dates omit it. */
+  pause?: Pause;
   onChange: (value: Recurrence) => void;
 }
 
@@ -38,6 +41,7 @@ export function RecurrenceEditor({
   value,
   today,
   effectiveDate,
+  pause,
   onChange,
 }: RecurrenceEditorProps): ReactElement {
   const { t } = useTranslation(['recurrence', 'common']);
@@ -140,7 +144,9 @@ export function RecurrenceEditor({
           <Row
             icon={faRepeat}
             title={describeRecurrence(preview)}
-            subtitle={preview.rrule && describeNextDates(preview, effectiveDate ?? today, today)}
+            subtitle={
+              preview.rrule && describeNextDates(preview, effectiveDate ?? today, today, pause)
+            }
           />
         </RowGroup>
       )}

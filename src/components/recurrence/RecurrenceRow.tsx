@@ -17,7 +17,7 @@ export function RecurrenceRow({
 }: RecurrenceEditorProps & { error?: string }): ReactElement {
   const { t } = useTranslation('recurrence');
   const [isOpen, setIsOpen] = useState(false);
-  const { value, today, effectiveDate = today } = editorProps;
+  const { value, today, effectiveDate = today, pause } = editorProps;
 
   function confirmRecurrence(recurrence: Recurrence): void {
     setIsOpen(false);
@@ -29,7 +29,7 @@ export function RecurrenceRow({
       <Row
         icon={faRepeat}
         title={describeRecurrence(value)}
-        subtitle={value.rrule && describeNextDates(value, effectiveDate, today)}
+        subtitle={value.rrule && describeNextDates(value, effectiveDate, today, pause)}
         onPress={() => setIsOpen(true)}
       />
       <FieldError message={error} isInRow />

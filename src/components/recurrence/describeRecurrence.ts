@@ -7,6 +7,7 @@ import {
   parseRecurrenceRule,
   type Recurrence,
 } from '../../../domain/recurrence/recurrenceRule';
+import { listNextUnpausedDates, type Pause } from '../../../domain/tasks/schedule';
 import { i18n } from '../../i18n';
 import { formatDateWithYear, formatList, formatWeekday } from '../../i18n/format';
 
@@ -99,9 +100,16 @@ function formatListedDate(date: string, followingDate: string | undefined, today
 }
 
 /** Next: 11, 18 and 25 Jan */
-export function describeNextDates(recurrence: Recurrence, fromDate: string, today: string): string {
-  const dates = listNextDates(
-    { rrule: recurrence.rrule, startDate: alignStartDate(recurrence), fromDate },
+export function describeNextDates(
+  recurrence: Recurrence,
+  fromDate: string,
+  today: string,
+  pause: Pause = { pausedFrom: null, pausedUntil: null },
+): string {
+  const dates = listNextUnpausedDates(
+    { rrule: recurrence.rrule, startDate: alignStartDate(recurrence) },
+    pause,
+    fromDate,
     PREVIEW_DATE_COUNT,
   );
   const texts = dates.map((date, index) => formatListedDate(date, dates[index + 1], today));

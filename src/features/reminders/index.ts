@@ -3,7 +3,7 @@ import { ReminderSettingsScreen } from './screens/ReminderSettingsScreen';
 
 export { ReminderBanner } from './components/ReminderBanner';
 export { ReminderHost } from './components/ReminderHost';
-export { useUnreadCount } from './hooks/useNotifications';
+export { useHasUnreadRemovalNotice, useUnreadCount } from './hooks/useNotifications';
 
 export type ReminderRouteParams = { Inbox: undefined; ReminderSettings: undefined };
 

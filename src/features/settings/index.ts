@@ -10,6 +10,7 @@ import { SwitchHouseholdScreen } from './screens/SwitchHouseholdScreen';
 import { TransferOwnershipScreen } from './screens/TransferOwnershipScreen';
 
 export { EmailPrompt } from './components/EmailPrompt';
+export { NewMemberEmailPrompt } from './components/NewMemberEmailPrompt';
 
 export type SettingsRouteParams = {
   Settings: undefined;

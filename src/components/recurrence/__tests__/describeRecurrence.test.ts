@@ -22,3 +22,12 @@ it.each([
 ])('lists the next dates of %s from %s as "%s"', (rrule, startDate, expectedText) => {
   expect(describeNextDates({ rrule, startDate }, '2027-01-11', '2027-01-11')).toBe(expectedText);
 });
+
+it.each([
+  ['2027-01-20', 'Next: 11, 21 and 22 Jan'],
+  [null, 'Next: 11 Jan'],
+])('omits the dates of a pause from 2027-01-12 until %s', (pausedUntil, expectedText) => {
+  const recurrence = { rrule: 'FREQ=DAILY', startDate: '2027-01-04' };
+  const pause = { pausedFrom: '2027-01-12', pausedUntil };
+  expect(describeNextDates(recurrence, '2027-01-11', '2027-01-11', pause)).toBe(expectedText);
+});

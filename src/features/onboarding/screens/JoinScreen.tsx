@@ -11,7 +11,7 @@ export function JoinScreen(): ReactElement {
 
   async function joinHousehold(values: JoinValues): Promise<void> {
     const body = { ...values, deviceName: deviceInfo.name };
-    usePreferences.setState({ mode: 'home' });
+    usePreferences.setState({ mode: 'home', isEmailPromptDue: true });
     await sessionManager.enterHousehold({ method: 'POST', path: '/join', body });
   }
 

@@ -24,6 +24,17 @@ export function useUnreadCount(): number {
   );
 }
 
+export function useHasUnreadRemovalNotice(): boolean {
+  const table = useTable('notifications');
+  return useMemo(
+    () =>
+      [...table.values()].some(
+        ({ kind, readAt }) => kind === 'removedFromHousehold' && readAt === null,
+      ),
+    [table],
+  );
+}
+
 export function useMarkRead(): (ids: string[]) => void {
   const { mutate, reminders } = usePersonSession();
 

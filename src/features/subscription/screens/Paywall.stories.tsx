@@ -39,8 +39,12 @@ export const Expired: Story = {
   parameters: { isReadOnly: true, isOwner: true },
 };
 export const Member: Story = {
-  render: () => <AskOwnerView ownerName="Sam" onClose={ignoreEvent} />,
+  render: () => <AskOwnerView ownerName="Sam" isReadOnly onClose={ignoreEvent} />,
   parameters: { isReadOnly: true },
+};
+export const MemberInGrace: Story = {
+  render: () => <AskOwnerView ownerName="Sam" isReadOnly={false} onClose={ignoreEvent} />,
+  parameters: { graceEndText: 'Fri 22 Jan' },
 };
 export const ActivationCode: Story = {
   render: () => <ActivationCodeSheet isOpen onAnswer={ignoreEvent} />,

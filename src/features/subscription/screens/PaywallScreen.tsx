@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLocalDate } from '../../../../domain/dates/zonedTime';
+import { isWritable } from '../../../../domain/subscription/status';
 import { showToast } from '../../../components';
 import { describeError } from '../../../i18n/errorMessages';
 import type { ScreenProps } from '../../../navigation/types';
@@ -60,10 +61,36 @@ function OwnerPaywall({ onActivated, onOpen }: OwnerPaywallProps): ReactElement 
   );
 }
 
+/** Closes once the Owner has renewed. */
+function MemberPaywall({
+  onActivated,
+  onClose,
+}: {
+  onActivated: () => void;
+  onClose: () => void;
+}): ReactElement {
+  const { subscriptionStatus } = useActor();
+  const owner = useRow('persons', useHousehold().ownerId);
+  const handleActivation = useEffectEvent(onActivated);
+
+  useEffect(() => {
+    if (subscriptionStatus === 'active') {
+      handleActivation();
+    }
+  }, [subscriptionStatus]);
+
+  return (
+    <AskOwnerView
+      ownerName={owner?.displayName ?? ''}
+      isReadOnly={!isWritable(subscriptionStatus)}
+      onClose={onClose}
+    />
+  );
+}
+
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation('subscription');
   const { role, subscriptionStatus } = useActor();
-  const owner = useRow('persons', useHousehold().ownerId);
 
   function leavePaywall(): void {
     // After the first purchase, the navigator itself replaces the Paywall with the tabs.
@@ -74,9 +101,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   }
 
   if (role !== 'owner') {
-    return (
-      <AskOwnerView ownerName={owner?.displayName ?? ''} onClose={() => navigation.goBack()} />
-    );
+    return <MemberPaywall onActivated={leavePaywall} onClose={() => navigation.goBack()} />;
   }
   return (
     <OwnerPaywall onActivated={leavePaywall} onOpen={routeName => navigation.navigate(routeName)} />

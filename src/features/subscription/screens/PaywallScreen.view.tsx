@@ -110,18 +110,25 @@ export function PaywallView({
 
 export function AskOwnerView({
   ownerName,
+  isReadOnly,
   onClose,
 }: {
   ownerName: string;
+  isReadOnly: boolean;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('subscription');
   return (
-    <Screen title={t('title')} footer={<Button label={t('keepReading')} onPress={onClose} />}>
+    <Screen
+      title={t('title')}
+      footer={<Button label={t(isReadOnly ? 'keepReading' : 'keepGoing')} onPress={onClose} />}
+    >
       <ScrollContent>
         <Introduction
           heading={t('headings.member')}
-          description={t('descriptions.member', { ownerName })}
+          description={t(isReadOnly ? 'descriptions.member' : 'descriptions.memberGrace', {
+            ownerName,
+          })}
         />
       </ScrollContent>
     </Screen>

@@ -4,15 +4,18 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { moveRecurrenceStart, type Recurrence } from '../../../../domain/recurrence/recurrenceRule';
+import type { Pause } from '../../../../domain/tasks/schedule';
 import { DateRow, RecurrenceRow, RowGroup, Section, SwitchRow, TimeRow } from '../../../components';
 import type { TaskForm } from '../taskForm';
 
 export function ScheduleFields({
   form: { control },
   today,
+  pause,
 }: {
   form: TaskForm;
   today: string;
+  pause?: Pause;
 }): ReactElement {
   const { t } = useTranslation('tasks');
   const [kind, effectiveDate] = useWatch({ control, name: ['kind', 'effectiveDate'] });
@@ -42,6 +45,7 @@ export function ScheduleFields({
             value={{ rrule: rrule.field.value, startDate: startDate.field.value }}
             today={today}
             effectiveDate={effectiveDate ?? today}
+            pause={pause}
             error={rrule.fieldState.error?.message}
             onChange={setRecurrence}
           />

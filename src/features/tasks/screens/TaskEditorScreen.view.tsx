@@ -104,7 +104,7 @@ export function TaskEditorView({
         onChange={selectKind}
       />
       <AssigneeFields form={form} crew={crew} today={today} />
-      <ScheduleFields form={form} today={today} />
+      <ScheduleFields form={form} today={today} pause={storedTask?.pause} />
     </FormScreen>
   );
 }

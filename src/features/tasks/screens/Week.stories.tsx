@@ -83,5 +83,5 @@ export const LongText = buildStory(LONG_TEXT_TABLES);
 export const Offline: Story = { parameters: { isOffline: true } };
 export const ReadOnly: Story = { parameters: { isReadOnly: true } };
 export const NotificationsDenied: Story = {
-  args: { reminderBanner: <ReminderBannerView status="denied" onResolve={ignoreEvent} /> },
+  args: { banners: <ReminderBannerView status="denied" onResolve={ignoreEvent} /> },
 };

@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useActor, useCrew, useTable, useToday } from '../../../sync/hooks';
 import { useOpenEntry, useWeekEntries } from '../../calendar';
 import { ReminderBanner } from '../../reminders';
+import { NewMemberEmailPrompt } from '../../settings';
 import { OccurrenceSheet } from '../components/OccurrenceSheet';
 import { findLinkedItem } from '../findLinkedItem';
 import { useWeekActions } from '../hooks/useWeekActions';
@@ -42,7 +43,12 @@ export function WeekScreen({ navigation, route }: ScreenProps<'Week'>): ReactEle
       <WeekView
         week={week}
         entriesByDate={useWeekEntries(selectedPersonId)}
-        reminderBanner={<ReminderBanner />}
+        banners={
+          <>
+            <NewMemberEmailPrompt />
+            <ReminderBanner />
+          </>
+        }
         today={today}
         timezone={actor.timezone}
         crew={crew}

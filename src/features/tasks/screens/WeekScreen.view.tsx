@@ -37,7 +37,7 @@ import { formatNames } from '../describeTask';
 interface WeekViewProps extends Omit<WeekItemRowProps, 'item'> {
   week: Week;
   entriesByDate: EntriesByDate;
-  reminderBanner?: ReactNode;
+  banners?: ReactNode;
   crew: Person[];
   selectedPersonId: string | null;
   onSelectPerson: (personId: string | null) => void;
@@ -56,7 +56,7 @@ interface WeekRow {
 export function WeekView({
   week,
   entriesByDate,
-  reminderBanner,
+  banners,
   crew,
   selectedPersonId,
   onSelectPerson,
@@ -132,7 +132,7 @@ export function WeekView({
               title={t('week.title')}
               subtitle={formatDateRange(today, getWeekEndDate(today), today, 'dddd D')}
             />
-            {reminderBanner}
+            {banners}
             {crew.length > 1 && (
               <PersonFilter
                 persons={crew}
