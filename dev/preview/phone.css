@@ -41,3 +41,9 @@ div:has(+ input[role='switch']) {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone a covered screen keeps its size. Without one, a virtualised list mounts all its rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -34,6 +34,9 @@ export function createPreviewPhone(): PreviewPhone {
       storage: createJSONStorage(() => sessionStorage),
     }),
   );
+  for (const eventName of ['online', 'offline']) {
+    window.addEventListener(eventName, () => device.setState({ isOnline: navigator.onLine }));
+  }
   const storage = createBrowserStorage(`phone-${phoneId}`);
   return {
     services: {

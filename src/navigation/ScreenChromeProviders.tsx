@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { getLocalDate } from '../../domain/dates/zonedTime';
 import { getGraceEnd } from '../../domain/subscription/status';
 import { ScreenChromeContext, type ScreenChrome } from '../components';
@@ -10,7 +10,7 @@ import { usePersonSession } from '../session/sessionContexts';
 import { usePreferences } from '../store/preferences';
 import { useActor, useHousehold, useSyncStatus, useToday, useVisibleData } from '../sync/hooks';
 import { useFailedPhotos } from '../sync/photos/hooks';
-import type { AppMode } from '../theme';
+
 import { MODE_TABS } from './ModeTabBar';
 import { listStatusBanners, type AppStatus } from './statusBanners';
 import type { Navigation } from './types';
@@ -24,15 +24,18 @@ interface ChromeProps {
 function useBaseChrome(routeName: string, isTab: boolean): ScreenChrome {
   const navigation = useNavigation<Navigation>();
   const [isPushed] = useState(() => !isTab && navigation.getState().routes.length > 1);
-  return {
-    onBack: isPushed ? () => navigation.goBack() : undefined,
-    onOpenSafety: () => navigation.navigate('Safety'),
-    onOpenHelp: () => openHelp(routeName),
-    unreadCount: 0,
-    isRefreshing: false,
-    hasTabBar: isTab,
-    banners: [],
-  };
+  return useMemo(
+    () => ({
+      onBack: isPushed ? () => navigation.goBack() : undefined,
+      onOpenSafety: () => navigation.navigate('Safety'),
+      onOpenHelp: () => openHelp(routeName),
+      unreadCount: 0,
+      isRefreshing: false,
+      hasTabBar: isTab,
+      banners: [],
+    }),
+    [navigation, routeName, isPushed, isTab],
+  );
 }
 
 function useAppStatus(): AppStatus {
@@ -44,15 +47,20 @@ function useAppStatus(): AppStatus {
     subscriptionStatus === 'grace' && subscriptionExpiresAt
       ? getGraceEnd(subscriptionExpiresAt)
       : null;
-  return {
-    isOffline,
-    syncErrorCode: errorCode,
-    failedEditCount: useVisibleData(data => data.failedEntries.length) + useFailedPhotos().length,
-    wasRemoved: useHasUnreadRemovalNotice(),
-    isReadOnly: subscriptionStatus === 'expired',
-    isOwner: role === 'owner',
-    graceEndText: graceEnd && formatShortDate(getLocalDate(graceEnd, timezone), today),
-  };
+  const graceEndText = graceEnd && formatShortDate(getLocalDate(graceEnd, timezone), today);
+  const failedEditCount =
+    useVisibleData(data => data.failedEntries.length) + useFailedPhotos().length;
+  return useMemo(
+    () => ({
+      isOffline,
+      syncErrorCode: errorCode,
+      failedEditCount,
+      isReadOnly: subscriptionStatus === 'expired',
+      isOwner: role === 'owner',
+      graceEndText,
+    }),
+    [isOffline, errorCode, failedEditCount, subscriptionStatus, role, graceEndText],
+  );
 }
 
 export function SignedOutChrome({ routeName, children }: ChromeProps): ReactElement {
@@ -65,19 +73,26 @@ export function SignedInChrome({ routeName, isTab = false, children }: ChromePro
   const navigation = useNavigation<Navigation>();
   const { syncLoop } = usePersonSession();
 
-  function selectMode(mode: AppMode): void {
-    usePreferences.setState({ mode });
-    navigation.navigate('Tabs', { screen: MODE_TABS[mode][0].name }, { pop: true });
-  }
+  const baseChrome = useBaseChrome(routeName, isTab);
+  const status = useAppStatus();
+  const unreadCount = useUnreadCount();
+  const { isRefreshing } = useSyncStatus();
 
-  const chrome: ScreenChrome = {
-    ...useBaseChrome(routeName, isTab),
-    onSelectMode: selectMode,
-    onOpenInbox: () => navigation.navigate('Inbox', undefined, { pop: true }),
-    unreadCount: useUnreadCount(),
-    onRefresh: () => syncLoop.requestSync(),
-    isRefreshing: useSyncStatus().isRefreshing,
-    banners: listStatusBanners(useAppStatus(), name => navigation.navigate(name)),
-  };
+  // Each navigation renders this for every mounted screen. A new value would render their lists too.
+  const chrome = useMemo<ScreenChrome>(
+    () => ({
+      ...baseChrome,
+      onSelectMode(mode) {
+        usePreferences.setState({ mode });
+        navigation.navigate('Tabs', { screen: MODE_TABS[mode][0].name }, { pop: true });
+      },
+      onOpenInbox: () => navigation.navigate('Inbox', undefined, { pop: true }),
+      onRefresh: () => syncLoop.requestSync(),
+      unreadCount,
+      isRefreshing,
+      banners: listStatusBanners(status, name => navigation.navigate(name)),
+    }),
+    [baseChrome, navigation, syncLoop, unreadCount, isRefreshing, status],
+  );
   return <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>;
 }

@@ -1,12 +1,32 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { ReminderHost } from '../features/reminders';
-import { useTheme } from '../theme';
+import { ThemeContext, THEMES, useTheme } from '../theme';
 import { MODE_TABS, ModeTabBar } from './ModeTabBar';
 import { SCREEN_GROUPS } from './routes';
 import { SignedInChrome } from './ScreenChromeProviders';
 
 const Tab = createBottomTabNavigator();
+
+/** A tab of one mode keeps that mode's theme, so that switching modes does not render it again. */
+function TabLayout({
+  routeName,
+  children,
+}: {
+  routeName: string;
+  children: ReactNode;
+}): ReactElement {
+  const { scheme, mode } = useTheme();
+  const otherMode = mode === 'home' ? 'travel' : 'home';
+  const isInCurrentMode = MODE_TABS[mode].some(tab => tab.name === routeName);
+  return (
+    <ThemeContext value={THEMES[scheme][isInCurrentMode ? mode : otherMode]}>
+      <SignedInChrome routeName={routeName} isTab>
+        {children}
+      </SignedInChrome>
+    </ThemeContext>
+  );
+}
 
 /** Holds the tabs of both modes, so that each keeps its state. The bar shows the current mode's. */
 export function TabNavigator(): ReactElement {
@@ -19,9 +39,7 @@ export function TabNavigator(): ReactElement {
         backBehavior="firstRoute"
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
         screenLayout={({ route, children }) => (
-          <SignedInChrome routeName={route.name} isTab>
-            {children}
-          </SignedInChrome>
+          <TabLayout routeName={route.name}>{children}</TabLayout>
         )}
         tabBar={({ state, navigation }) => (
           <ModeTabBar

@@ -1,5 +1,12 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Divider } from '../ui/Card';
@@ -61,6 +68,8 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
   const paddingBottom = useContext(BottomClearanceContext) - spacing.l;
+  // Rows beyond the screen's edge would delay its opening, so they wait for the first scroll.
+  const [hasScrolled, setHasScrolled] = useState(false);
   const entries = useMemo(
     () => sections.flatMap(section => listEntries(section, getItemKey)),
     [sections, getItemKey],
@@ -86,6 +95,8 @@ export function CardList<Item>({
   return (
     <FlashList
       data={entries}
+      drawDistance={hasScrolled ? undefined : 0}
+      onScrollBeginDrag={() => setHasScrolled(true)}
       renderItem={renderEntry}
       CellRendererComponent={ListCell}
       keyExtractor={entry => entry.key}

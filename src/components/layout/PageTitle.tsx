@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../theme';
@@ -6,7 +6,7 @@ import { Text } from '../ui/Text';
 import { useScreenChrome } from './screenChrome';
 
 /** A tab's large title. On a pushed screen the title bar shows the title, and this only the subtitle. */
-export function PageTitle({
+export const PageTitle = memo(function PageTitle({
   title,
   subtitle,
 }: {
@@ -37,7 +37,7 @@ export function PageTitle({
       {subtitleText}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titleLine: {

@@ -2,7 +2,7 @@ import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 import { faKitMedical } from '@fortawesome/free-solid-svg-icons/faKitMedical';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../assets/illustrations/Logo';
@@ -24,7 +24,7 @@ export function HelpButton(): ReactElement {
   );
 }
 
-export function TopBar(): ReactElement {
+export const TopBar = memo(function TopBar(): ReactElement {
   const { t } = useTranslation();
   const { onSelectMode, onOpenSafety, onOpenInbox, unreadCount } = useScreenChrome();
   return (
@@ -61,7 +61,7 @@ export function TopBar(): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 export function TitleBar({
   title,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Person } from '../../../domain/crew/rows';
 import { fontFamily, getPersonColors } from '../../theme';
@@ -10,7 +10,7 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ person, size = 36 }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({ person, size = 36 }: AvatarProps): ReactElement {
   const { foreground, background } = getPersonColors(person.colorIndex);
   const [initial = ''] = person.displayName;
   return (
@@ -30,7 +30,7 @@ export function Avatar({ person, size = 36 }: AvatarProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { memo, Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../theme';
 
@@ -12,9 +12,9 @@ export function Card({ children, style }: CardProps): ReactElement {
   return <View style={[styles.card, styles.padded, style]}>{children}</View>;
 }
 
-export function Divider(): ReactElement {
+export const Divider = memo(function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
-}
+});
 
 /** A card of a few rows with dividers between them. A long list uses `CardList`. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {

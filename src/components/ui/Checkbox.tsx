@@ -1,12 +1,7 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useServices } from '../../services/ServicesContext';
 import { createThemedStyles, durationMs, minHeight } from '../../theme';
@@ -19,6 +14,14 @@ interface CheckboxProps {
   onChange: (isChecked: boolean) => void;
 }
 
+/** Plays when it mounts, so that the untouched rows of a list hold no animation state. */
+function ScaleAnimation({ children }: { children: ReactElement }): ReactElement {
+  const scale = useSharedValue(0.8);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => scale.set(withTiming(1, { duration: durationMs.entrance })), [scale]);
+  return <Animated.View style={scaleStyle}>{children}</Animated.View>;
+}
+
 /** The round tick of a task or list item. It is disabled while the household is read-only. */
 export function Checkbox({
   label,
@@ -29,22 +32,21 @@ export function Checkbox({
   const styles = useStyles();
   const { haptics } = useServices();
   const isInactive = useIsReadOnly() || isDisabled;
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [toggleCount, setToggleCount] = useState(0);
 
   function toggleChecked(): void {
     if (!isChecked) {
       haptics.playConfirmation();
     }
-    scale.set(
-      withSequence(
-        withTiming(0.8, { duration: durationMs.press }),
-        withTiming(1, { duration: durationMs.entrance }),
-      ),
-    );
+    setToggleCount(toggleCount + 1);
     onChange(!isChecked);
   }
 
+  const circle = (
+    <View style={[styles.circle, isChecked && styles.checkedCircle]}>
+      {isChecked && <Icon icon={faCheck} size={16} color="onPrimary" />}
+    </View>
+  );
   return (
     <Pressable
       role="checkbox"
@@ -54,9 +56,7 @@ export function Checkbox({
       onPress={toggleChecked}
       style={[styles.target, isInactive && styles.inactive]}
     >
-      <Animated.View style={[styles.circle, isChecked && styles.checkedCircle, scaleStyle]}>
-        {isChecked && <Icon icon={faCheck} size={16} color="onPrimary" />}
-      </Animated.View>
+      {toggleCount === 0 ? circle : <ScaleAnimation key={toggleCount}>{circle}</ScaleAnimation>}
     </Pressable>
   );
 }
@@ -67,6 +67,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     minHeight: minHeight.touchTarget,
     paddingLeft: 16,
     alignSelf: 'stretch',
+    alignItems: 'flex-start',
     justifyContent: 'center',
   },
   inactive: { opacity: 0.45 },

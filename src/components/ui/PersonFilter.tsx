@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AvatarPerson } from './Avatar';
 import { Chip, ChipScroller } from './Chip';
@@ -10,7 +10,11 @@ interface PersonFilterProps {
   onSelect: (personId: string | null) => void;
 }
 
-export function PersonFilter({ persons, selectedId, onSelect }: PersonFilterProps): ReactElement {
+export const PersonFilter = memo(function PersonFilter({
+  persons,
+  selectedId,
+  onSelect,
+}: PersonFilterProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ChipScroller label={t('showFor')}>
@@ -32,4 +36,4 @@ export function PersonFilter({ persons, selectedId, onSelect }: PersonFilterProp
       ))}
     </ChipScroller>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Text } from './Text';
@@ -8,7 +8,10 @@ interface SectionTitleProps {
   detail?: string;
 }
 
-export function SectionTitle({ title, detail }: SectionTitleProps): ReactElement {
+export const SectionTitle = memo(function SectionTitle({
+  title,
+  detail,
+}: SectionTitleProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="heading">
@@ -17,7 +20,7 @@ export function SectionTitle({ title, detail }: SectionTitleProps): ReactElement
       {detail !== undefined && <Text variant="supporting">{detail}</Text>}
     </View>
   );
-}
+});
 
 export function Section({
   children,

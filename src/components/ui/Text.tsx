@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useTheme, type Theme, type Tone } from '../../theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createThemedStyles, typography, type Theme, type Tone } from '../../theme';
 
-export type ForegroundColor = Tone | 'text' | 'secondaryText' | 'onPrimary' | 'outline';
+const SURFACE_FOREGROUNDS = ['text', 'secondaryText', 'onPrimary', 'outline'] as const;
+
+export type ForegroundColor = Tone | (typeof SURFACE_FOREGROUNDS)[number];
 
 export function getForegroundColor({ colors, tones }: Theme, color: ForegroundColor): string {
   switch (color) {
@@ -24,11 +26,24 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {
   const defaultColor = variant === 'supporting' ? 'secondaryText' : 'text';
-  const textColor = getForegroundColor(useTheme(), color ?? defaultColor);
+  const colorStyle = useColorStyles()[color ?? defaultColor];
   return (
     <NativeText
       {...props}
-      style={[typography[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style]}
+      style={[styles.text, styles[variant], colorStyle, align && styles[align], style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typography,
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createThemedStyles(theme => {
+  const names = [...SURFACE_FOREGROUNDS, ...Object.keys(theme.tones)] as ForegroundColor[];
+  const entries = names.map(name => [name, { color: getForegroundColor(theme, name) }]);
+  return Object.fromEntries(entries) as Record<ForegroundColor, { color: string }>;
+});
