@@ -33,9 +33,24 @@ body,
 * {
   scrollbar-width: none;
 }
-/* react-native-web ignores thumbColor while a switch is on. */
+/* Draws react-native-web's switch (track, thumb, input) with the size and white thumb of iOS. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+div:has(+ div + input[role='switch']) {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
 div:has(+ input[role='switch']) {
+  left: 2px !important;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px 0 0 !important;
   background-color: #fff !important;
+}
+div:has(+ input[role='switch']:checked) {
+  left: 22px !important;
 }
 /* On a phone, a multiline input grows with its text. */
 textarea {

@@ -40,6 +40,7 @@ export * from './ui/Card';
 export * from './ui/Checkbox';
 export * from './ui/Chip';
 export * from './ui/Disclaimer';
+export * from './ui/EditButton';
 export * from './ui/EmptyState';
 export * from './ui/Icon';
 export * from './ui/IconButton';

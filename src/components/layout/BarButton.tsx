@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, minHeight, radius, spacing } from '../../theme';
 import { Icon, type IconDefinition } from '../ui/Icon';
 import { Text, type ForegroundColor } from '../ui/Text';
@@ -15,6 +15,7 @@ interface BarButtonProps {
   count?: number;
   /** Makes the button a tab. */
   isSelected?: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
@@ -26,6 +27,7 @@ export function BarButton({
   color = 'secondaryText',
   count = 0,
   isSelected,
+  style,
   onPress,
 }: BarButtonProps): ReactElement {
   const styles = useStyles();
@@ -36,7 +38,7 @@ export function BarButton({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.button, isTab && styles.tab]}
+      style={[styles.button, style]}
     >
       <Icon icon={icon} size={22} color={color} />
       <Text variant="caption" color={color}>
@@ -61,8 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 2,
   },
-  // Only a tab grows: unlike CSS, Yoga widens a content-sized row to the full width if a child grows.
-  tab: { flexGrow: 1 },
   count: {
     position: 'absolute',
     top: -spacing.xs,

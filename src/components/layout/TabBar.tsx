@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme';
 import type { IconDefinition } from '../ui/Icon';
 import { BarButton } from './BarButton';
+
+/** The width of the tab with the longest label, at the default text size. */
+const WIDEST_TAB_WIDTH = 75;
 
 interface TabBarProps {
   tabs: readonly { name: string; label: string; icon: IconDefinition }[];
@@ -13,6 +16,9 @@ interface TabBarProps {
 
 export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const equalWidth = width / tabs.length;
+  const hasEqualWidths = equalWidth >= WIDEST_TAB_WIDTH * fontScale;
   return (
     <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <ScrollView
@@ -29,6 +35,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactElem
             label={label}
             color={name === selectedName ? 'primary' : 'secondaryText'}
             isSelected={name === selectedName}
+            style={[styles.tab, hasEqualWidths && { minWidth: equalWidth }]}
             onPress={() => onSelect(name)}
           />
         ))}
@@ -39,5 +46,6 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactElem
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.divider },
-  content: { flexGrow: 1, padding: spacing.s, gap: spacing.s },
+  content: { flexGrow: 1, paddingVertical: spacing.s },
+  tab: { flexGrow: 1, paddingHorizontal: spacing.xs },
 }));

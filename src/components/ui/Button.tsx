@@ -12,6 +12,7 @@ export interface Action {
 }
 
 interface ButtonProps extends Action {
+  accessibilityLabel?: string;
   variant?: 'primary' | 'secondary' | 'plain' | 'danger' | 'dangerSecondary';
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -28,6 +29,7 @@ const LABEL_COLORS = {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   icon,
   onPress,
   variant = 'primary',
@@ -41,7 +43,7 @@ export function Button({
   return (
     <Touchable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}

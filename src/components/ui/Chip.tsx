@@ -39,7 +39,11 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, person && styles.withAvatar, isSelected && styles[variant]]}
     >
-      {person && <Avatar person={person} size={34} />}
+      {person && (
+        <View style={styles.avatarRing}>
+          <Avatar person={person} size={34} />
+        </View>
+      )}
       {icon && <Icon icon={icon} size={18} color={color} />}
       <Text variant="label" color={color}>
         {label}
@@ -95,7 +99,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.s,
   },
-  withAvatar: { paddingLeft: 6 },
+  withAvatar: { paddingLeft: spacing.xs },
+  // Separates the avatar from a selected chip's tint, which can match the person's colour.
+  avatarRing: { padding: 2, borderRadius: radius.pill, backgroundColor: colors.card },
   filter: { backgroundColor: colors.primary, borderColor: colors.primary },
   choice: {
     backgroundColor: colors.tint,

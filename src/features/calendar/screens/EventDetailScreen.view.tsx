@@ -1,5 +1,4 @@
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import type { EventAudience } from '../../../../domain/calendar/rows';
 import {
   Banner,
   Button,
+  EditButton,
   requestConfirmation,
   RowGroup,
   Screen,
@@ -65,12 +65,7 @@ export function EventDetailView({
       title={t('detail.title')}
       titleActions={
         isEditable && (
-          <Button
-            variant="plain"
-            icon={faPen}
-            label={t('common:actions.edit')}
-            onPress={() => (isRepeating ? setPendingAction('edit') : onEdit('all'))}
-          />
+          <EditButton onPress={() => (isRepeating ? setPendingAction('edit') : onEdit('all'))} />
         )
       }
     >

@@ -1,6 +1,5 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPiggyBank } from '@fortawesome/free-solid-svg-icons/faPiggyBank';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import type { ReactElement } from 'react';
@@ -18,8 +17,8 @@ import {
   Button,
   Card,
   CardList,
+  EditButton,
   EmptyState,
-  IconButton,
   Row,
   Screen,
   SplitLine,
@@ -105,7 +104,7 @@ export function SavingsGoalView({
       titleActions={
         isWritable &&
         canEditGoal(goal, viewer) && (
-          <IconButton icon={faPen} color="primary" label={t('goals.edit')} onPress={onEdit} />
+          <EditButton accessibilityLabel={t('goals.edit')} onPress={onEdit} />
         )
       }
       floatingAction={{ label: t('contribution.newTitle'), onPress: onContribute }}

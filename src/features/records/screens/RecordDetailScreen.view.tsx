@@ -1,6 +1,5 @@
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faShareFromSquare } from '@fortawesome/free-solid-svg-icons/faShareFromSquare';
 import { useState, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import type { Audience, MedicationDose, RecordRow } from '../../../../domain/rec
 import {
   Banner,
   Button,
+  EditButton,
   Row,
   RowGroup,
   Screen,
@@ -111,16 +111,7 @@ export function RecordDetailView({
   return (
     <Screen
       title={t(`kinds.${kind}.name`)}
-      titleActions={
-        isEditable && (
-          <Button
-            variant="plain"
-            icon={faPen}
-            label={t('common:actions.edit')}
-            onPress={() => onEdit(kind)}
-          />
-        )
-      }
+      titleActions={isEditable && <EditButton onPress={() => onEdit(kind)} />}
       footer={
         phoneNumber !== '' && (
           <Button

@@ -1,6 +1,5 @@
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faSuitcase } from '@fortawesome/free-solid-svg-icons/faSuitcase';
 import type { ReactElement } from 'react';
@@ -23,8 +22,8 @@ import {
   Card,
   CardList,
   ChecklistRow,
+  EditButton,
   EmptyState,
-  IconButton,
   ProgressBar,
   requestConfirmation,
   RowGroup,
@@ -110,7 +109,7 @@ export function RegularStayView({
     <Screen
       title={stay.name}
       titleActions={
-        isEditable && <IconButton icon={faPen} label={t('stay.edit')} onPress={onEditStay} />
+        isEditable && <EditButton accessibilityLabel={t('stay.edit')} onPress={onEditStay} />
       }
       tabs={
         <Tabs

@@ -1,11 +1,10 @@
 import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findNextUnbookedDate } from '../../../../domain/travel/itinerary';
 import { calculateTripTotals } from '../../../../domain/travel/trips';
-import { Banner, IconButton, Screen, Tabs } from '../../../components';
+import { Banner, EditButton, Screen, Tabs } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { BudgetCard } from '../components/BudgetCard';
 import { ExpensesTab } from '../components/ExpensesTab';
@@ -70,12 +69,7 @@ export function TripDetailView(props: TripDetailViewProps): ReactElement {
       title={trip.name}
       titleActions={
         !isReadOnly && (
-          <IconButton
-            icon={faPen}
-            color="primary"
-            label={t('tripEditor.editTitle')}
-            onPress={props.onEditTrip}
-          />
+          <EditButton accessibilityLabel={t('tripEditor.editTitle')} onPress={props.onEditTrip} />
         )
       }
       tabs={
