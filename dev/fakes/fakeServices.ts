@@ -5,7 +5,7 @@ import type { Services } from '../../src/services/services';
 import { version } from '../../app.json';
 import type { DeviceState } from './deviceState';
 import { createFakeBilling } from './fakeBilling';
-import { FakeBooleanSource } from './FakeBooleanSource';
+import { FakeAppLifecycle, FakeConnectivity } from './fakeDeviceEvents';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeFileStorage } from './FakeFileStorage';
 import { createFakeGeolocation } from './fakeGeolocation';
@@ -26,8 +26,8 @@ const BACKGROUND_SYNC_INTERVAL_MS = 15 * 60_000;
 
 /** A fake for each device service, all driven by `device`. */
 export function createFakeServices(device: StoreApi<DeviceState>): Services {
-  const connectivity = new FakeBooleanSource();
-  const appLifecycle = new FakeBooleanSource();
+  const connectivity = new FakeConnectivity();
+  const appLifecycle = new FakeAppLifecycle();
   connectivity.setValue(device.getState().isOnline);
   device.subscribe((state, previousState) => {
     if (state.isOnline !== previousState.isOnline) {

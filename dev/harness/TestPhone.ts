@@ -8,7 +8,7 @@ import type { PersonSession, SessionServices } from '../../src/session/PersonSes
 import { SessionManager } from '../../src/session/SessionManager';
 import type { VisibleData } from '../../src/sync/queryCache';
 import { INITIAL_DEVICE_STATE, type DeviceState } from '../fakes/deviceState';
-import { FakeBooleanSource } from '../fakes/FakeBooleanSource';
+import { FakeAppLifecycle, FakeConnectivity } from '../fakes/fakeDeviceEvents';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeFileStorage } from '../fakes/FakeFileStorage';
 import { createFakePush } from '../fakes/fakePush';
@@ -24,8 +24,8 @@ type NetworkHook = (request: InternalAxiosRequestConfig) => void | Promise<void>
 export class TestPhone {
   readonly storage = new FakeStorage();
   readonly fileStorage = new FakeFileStorage();
-  readonly connectivity = new FakeBooleanSource();
-  readonly appLifecycle = new FakeBooleanSource();
+  readonly connectivity = new FakeConnectivity();
+  readonly appLifecycle = new FakeAppLifecycle();
   readonly clock = new FakeClock();
   readonly device = createStore<DeviceState>(() => ({
     ...INITIAL_DEVICE_STATE,

@@ -43,6 +43,18 @@ interface ClaimedHousehold {
   previousJobAt: string;
 }
 
+const KEPT_TOMBSTONE_COUNT = 10_000;
+
+async function deleteOldTombstones(database: Database): Promise<void> {
+  const { rows } = await database.query<{ id: string }>(
+    'select household_id as id from tombstones group by household_id having count(*) > $1',
+    [KEPT_TOMBSTONE_COUNT],
+  );
+  for (const { id } of rows) {
+    await database.query('select delete_old_tombstones($1, $2)', [id, KEPT_TOMBSTONE_COUNT]);
+  }
+}
+
 export function createJobStorage(database: Database, changeFeed: PostgresChangeFeed): JobStorage {
   /** Returns whether the job changed a row. */
   function runJob(
@@ -80,6 +92,7 @@ export function createJobStorage(database: Database, changeFeed: PostgresChangeF
       for (const statement of EXPIRY_STATEMENTS) {
         await database.query(statement, [now]);
       }
+      await deleteOldTombstones(database);
     },
   };
 }

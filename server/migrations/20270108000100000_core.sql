@@ -110,6 +110,19 @@ begin
   return null;
 end $$;
 
+-- Keeps each household's latest `kept_count` tombstones. A cursor that needs an older one receives a snapshot.
+create function delete_old_tombstones(pruned_household_id uuid, kept_count integer) returns void
+language plpgsql as $$
+declare
+  last_deleted_version bigint;
+begin
+  perform from households where id = pruned_household_id for no key update;
+  select row_version into last_deleted_version from tombstones
+  where household_id = pruned_household_id order by row_version desc offset kept_count limit 1;
+  update households set access_version = greatest(access_version, last_deleted_version) where id = pruned_household_id;
+  delete from tombstones where household_id = pruned_household_id and row_version <= last_deleted_version;
+end $$;
+
 -- Applies a parent's change of visibility to its children.
 -- Arguments: the child table, and its column that references the parent.
 create function restamp_child_rows() returns trigger

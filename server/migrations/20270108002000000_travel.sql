@@ -80,6 +80,7 @@ create table trip_stays (
 );
 
 create index on trip_stays (household_id, trip_id);
+create index on trip_stays (household_id, transaction_id);
 
 call protect_table('trip_stays');
 call track_row_changes('trip_stays');

@@ -6,6 +6,7 @@ import {
   createTestHousehold,
 } from '../../../dev/harness/households';
 import { buildDailyChoreInput, buildTaskInput } from '../../../dev/harness/taskInputs';
+import { executeSql } from '../../../dev/harness/testServer';
 import { waitUntil } from '../../../dev/harness/waitUntil';
 import { listUnretainedOccurrenceIds } from '../../../domain/tasks/retention';
 
@@ -67,4 +68,18 @@ it("applies the phone's retention rule to a snapshot", async () => {
   const omittedIds = occurrences.map(row => row.id).filter(id => !snapshotIds.includes(id));
   expect(omittedIds).toHaveLength(15);
   expect(omittedIds).toEqual(listUnretainedOccurrenceIds(occurrences, '2027-03-02'));
+});
+
+it('returns a snapshot for a cursor whose tombstones were deleted', async () => {
+  const owner = await createOwner(server);
+  const { cursor, rows } = await owner.sync();
+  await owner.mutate('createTask', buildTaskInput());
+  await executeSql(
+    server,
+    null,
+    'insert into tombstones (household_id, id) select $1, gen_random_uuid() from generate_series(1, 10001)',
+    [rows.households[0].id],
+  );
+  await server.storage.jobs.deleteExpiredRows(server.clock.getNow());
+  expect((await owner.sync(cursor)).isSnapshot).toBe(true);
 });

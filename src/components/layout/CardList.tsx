@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
   useContext,
+  useEffect,
   useMemo,
   useState,
   type ReactElement,
@@ -57,6 +58,8 @@ function listEntries<Item>(
 // FlashList's default would scroll a row that is added at the top out of view.
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
+const OPENING_DURATION_MS = 600;
+
 /** A virtualised list whose sections look like cards. */
 export function CardList<Item>({
   sections,
@@ -68,8 +71,13 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
   const paddingBottom = useContext(BottomClearanceContext) - spacing.l;
-  // Rows beyond the screen's edge would delay its opening, so they wait for the first scroll.
-  const [hasScrolled, setHasScrolled] = useState(false);
+  // Rows beyond the screen's edge would delay its opening, so they follow it.
+  const [hasOpened, setHasOpened] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasOpened(true), OPENING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const entries = useMemo(
     () => sections.flatMap(section => listEntries(section, getItemKey)),
     [sections, getItemKey],
@@ -95,8 +103,7 @@ export function CardList<Item>({
   return (
     <FlashList
       data={entries}
-      drawDistance={hasScrolled ? undefined : 0}
-      onScrollBeginDrag={() => setHasScrolled(true)}
+      drawDistance={hasOpened ? undefined : 0}
       renderItem={renderEntry}
       CellRendererComponent={ListCell}
       keyExtractor={entry => entry.key}
