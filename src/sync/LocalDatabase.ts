@@ -126,7 +126,7 @@ export class LocalDatabase {
   }
 
   retryEntry(entryId: string): Promise<void> {
-    return this.runUpdate(() => this.outbox.markPending(entryId));
+    return this.runUpdate(() => this.outbox.markPending(entryId, this.visibleData.tables.persons));
   }
 
   discardEntry(entryId: string): Promise<void> {

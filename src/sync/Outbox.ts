@@ -1,5 +1,11 @@
+import type { Table } from '../../domain/core/tables';
 import type { KeyValueStorage } from '../services/storage';
-import { listDependentEntries, overrideInput, type OutboxEntry } from './outboxEntry';
+import {
+  listDependentEntries,
+  omitUnknownPersons,
+  overrideInput,
+  type OutboxEntry,
+} from './outboxEntry';
 import { getKeyPrefix, listKeys, readValues, removeKeys, writeValues } from './personStorage';
 
 // Storage cannot write and remove keys in one transaction, so a removal first writes this value.
@@ -65,11 +71,13 @@ export class Outbox {
   }
 
   /** Queues a failed entry again, with the entries that it blocked. */
-  markPending(entryId: string): Promise<void> {
+  markPending(entryId: string, persons: Table<'persons'>): Promise<void> {
     const entries = this.listFailedEntries().filter(
       entry => entry.id === entryId || entry.failure?.blockingEntryId === entryId,
     );
-    return this.saveEntries(entries.map(entry => ({ ...entry, failure: null })));
+    return this.saveEntries(
+      entries.map(entry => ({ ...omitUnknownPersons(entry, persons), failure: null })),
+    );
   }
 
   /** The writes that remove entries as part of another transaction. Call `removeEntries` after it. */

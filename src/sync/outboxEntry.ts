@@ -1,4 +1,13 @@
+import type { Table } from '../../domain/core/tables';
 import type { MutationName } from '../../domain/mutations';
+
+/** The lists of person ids in edits of the rows that move with a person to another household. */
+const PERSON_LIST_FIELD_NAMES: Partial<Record<MutationName, string[]>> = {
+  createRecord: ['sharedWith'],
+  updateRecord: ['sharedWith'],
+  createEvent: ['personIds', 'viewerIds'],
+  updateEvent: ['personIds', 'viewerIds'],
+};
 
 export interface OutboxEntry {
   /** Sent as the idempotency key. */
@@ -37,4 +46,16 @@ export function listDependentEntries(
 export function overrideInput(entry: OutboxEntry, laterEntry: OutboxEntry): OutboxEntry {
   const commonFields = Object.entries(laterEntry.input).filter(([name]) => name in entry.input);
   return { ...entry, input: { ...entry.input, ...Object.fromEntries(commonFields) } };
+}
+
+/** An edit made before its author's removal can name persons whom their new household lacks. */
+export function omitUnknownPersons(entry: OutboxEntry, persons: Table<'persons'>): OutboxEntry {
+  const input = { ...entry.input };
+  for (const fieldName of PERSON_LIST_FIELD_NAMES[entry.mutationName] ?? []) {
+    const personIds = input[fieldName] as string[] | undefined;
+    if (personIds !== undefined) {
+      input[fieldName] = personIds.filter(id => persons.has(id));
+    }
+  }
+  return { ...entry, input };
 }

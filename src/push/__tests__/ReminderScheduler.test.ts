@@ -81,8 +81,11 @@ describe('scheduling', () => {
     expect(await refreshScheduled(phone)).toEqual([]);
   });
 
-  it('does not ring for a time that had passed when the task was created', async () => {
-    const { phone } = await openPhoneWithTask({ reminderTime: '08:00' });
+  it('does not ring for a time that had passed when the event was created', async () => {
+    const phone = await openPhone(await createOwner(server));
+    await addEvent(phone, { reminderMinutes: 120 });
+    await refreshScheduled(phone);
+    await phone.sync();
     server.clock.advanceMinutes(1);
     await waitUntil(() => phone.listRows('notifications').length > 0);
     expect(await refreshScheduled(phone)).toEqual([]);

@@ -61,3 +61,15 @@ it('keeps a private record when a row of another collection with its id is delet
   await phone.sync();
   expect([phone.listRows('records').length, phone.listRows('buyItems').length]).toEqual([1, 0]);
 });
+
+it('saves on Retry a record that its author shared offline before being removed', async () => {
+  phone.setOnline(false);
+  const record = { id: createId(), area: 'health', title: 'Blood test' };
+  await phone.mutate('createRecord', { ...record, sharedWith: [owner.personId] });
+  await owner.sendRequest('POST', `/persons/${member.personId}/remove`);
+  phone.setOnline(true);
+  await phone.sync();
+  await phone.getSession().retryEdit(phone.getVisibleData().failedEntries[0].id);
+  await phone.sync();
+  expect(await member.listRows('records')).toMatchObject([{ ...record, sharedWith: [] }]);
+});
