@@ -57,7 +57,7 @@ async function seedSingleEvents({ sam, jo, mia, today }: DemoHousehold): Promise
     visibility: 'private',
   });
   await addEvent(jo, {
-    ...buildTimedPeriod(addDays(today, 5), '12:00', '13:00'),
+    ...buildTimedPeriod(addDays(today, 2), '12:00', '13:00'),
     title: 'Pick up Mia’s surprise present',
     visibility: 'chosen',
     viewerIds: [sam.personId],

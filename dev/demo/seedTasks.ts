@@ -42,7 +42,7 @@ export async function seedTasks({ sam, jo, mia, leoId, today }: DemoHousehold): 
   });
   await createTask('Pack swimming bag', [leoId], {
     kind: 'routine',
-    reminderTime: '19:00',
+    reminderTime: '15:00',
     important: true,
   });
   await createTask('Water the garden', [sam.personId, mia.personId], {
@@ -54,10 +54,10 @@ export async function seedTasks({ sam, jo, mia, leoId, today }: DemoHousehold): 
     rrule: null,
     startDate: addDays(today, 1),
   });
-  await createTask('Mow the lawn', [jo.personId], { startDate: addDays(today, -2) });
+  await createTask('Mow the lawn', [sam.personId], { startDate: addDays(today, -2) });
   await createTask('Tidy your room', [mia.personId, leoId], {
     assignmentMode: 'each',
-    startDate: addDays(today, 4),
+    startDate: addDays(today, 3),
   });
   await createTask('Practise piano', [mia.personId], {
     kind: 'routine',
@@ -74,8 +74,8 @@ export async function seedTasks({ sam, jo, mia, leoId, today }: DemoHousehold): 
   await jo.mutate('createAbsence', {
     id: createId(),
     personId: jo.personId,
-    from: addDays(today, 4),
-    to: addDays(today, 6),
+    from: today,
+    to: addDays(today, 2),
     defaultCoverPersonId: sam.personId,
   });
 }

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, minHeight, radius, spacing } from '../../theme';
 import { Icon, type IconDefinition } from '../ui/Icon';
 import { Text, type ForegroundColor } from '../ui/Text';
 import { FlatTouchable } from '../ui/Touchable';
 
 const MAX_SHOWN_COUNT = 9;
+/** From this font scale, the default gap between labels looks like a space between words. */
+const LARGE_FONT_SCALE = 1.5;
 
 interface BarButtonProps {
   icon: IconDefinition;
@@ -31,6 +33,7 @@ export function BarButton({
   onPress,
 }: BarButtonProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const isTab = isSelected !== undefined;
   return (
     <FlatTouchable
@@ -38,7 +41,7 @@ export function BarButton({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.button, style]}
+      style={[styles.button, hasLargeText && styles.spaced, style]}
     >
       <Icon icon={icon} size={22} color={color} />
       <Text variant="caption" color={color}>
@@ -63,10 +66,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 2,
   },
+  spaced: { marginHorizontal: spacing.s },
   count: {
     position: 'absolute',
     top: -spacing.xs,
-    left: '52%',
+    left: '58%',
     minWidth: 20,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,

@@ -48,7 +48,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     minHeight: 44,
-    paddingHorizontal: spacing.m,
+    paddingHorizontal: spacing.s,
     borderRadius: radius.sheet,
     alignItems: 'center',
     justifyContent: 'center',

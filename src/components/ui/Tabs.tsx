@@ -1,14 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, minHeight, spacing } from '../../theme';
 import type { SelectionProps } from './selection';
 import { Text } from './Text';
 import { FlatTouchable } from './Touchable';
 
-// Leaves part of the previous tab visible, which shows that the bar scrolls.
-const SCROLL_MARGIN = 72;
-
-/** Underlined tabs that share the width, and scroll when they do not fit. */
+/** Underlined tabs that share the width, or scroll to centre the selected tab when they do not fit. */
 export function Tabs<Value extends string>({
   options,
   value,
@@ -16,12 +13,13 @@ export function Tabs<Value extends string>({
 }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
-  const selectedOffset = offsetsByValue[value] ?? 0;
+  const { width } = useWindowDimensions();
+  const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
+  const scrollOffset = Math.max(0, (centersByValue[value] ?? 0) - width / 2);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   return (
     <View style={styles.bar}>
@@ -40,7 +38,10 @@ export function Tabs<Value extends string>({
             aria-selected={option.value === value}
             onPress={() => onChange(option.value)}
             onLayout={({ nativeEvent: { layout } }) =>
-              setOffsetsByValue(offsets => ({ ...offsets, [option.value]: layout.x }))
+              setCentersByValue(centers => ({
+                ...centers,
+                [option.value]: layout.x + layout.width / 2,
+              }))
             }
             style={[styles.tab, option.value === value && styles.selectedTab]}
           >

@@ -80,6 +80,7 @@ export function EventEditorView({
         control={control}
         name="title"
         label={t('fields.title')}
+        placeholder={t('fields.titlePlaceholder')}
         autoFocus={!storedEvent}
       />
       <ChipGroup label={t('fields.type')}>
@@ -102,7 +103,7 @@ export function EventEditorView({
         onChange={setValues}
       />
       <PersonPicker
-        label={t('fields.persons')}
+        label={t('editor.persons')}
         persons={crew}
         selectedIds={values.personIds}
         onChange={personIds => setValues({ personIds })}

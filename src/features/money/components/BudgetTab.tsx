@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canEditBudget } from '../../../../domain/money/permissions';
 import type { Budget, MoneyScope, Transaction } from '../../../../domain/money/rows';
-import { Banner, EmptyState, ScrollContent } from '../../../components';
+import { Banner, Disclaimer, EmptyState, ScrollContent } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
 import { usePeriodTotals, type SpendingRows } from '../hooks/usePeriodTotals';
-import { MoneyFooter } from './MoneyFooter';
 import { PeriodSummary } from './PeriodSummary';
 import { SpendingChart } from './SpendingChart';
 import { SpendingList } from './SpendingList';
@@ -69,7 +68,7 @@ export function BudgetTab({
       totals={totals.categories}
       viewer={viewer}
       header={header}
-      footer={<MoneyFooter />}
+      footer={<Disclaimer />}
       onOpenTransaction={onOpenTransaction}
     />
   );
@@ -94,7 +93,7 @@ export function EmptyBudgetTab({ scope, viewer, onSetUp }: EmptyBudgetTabProps):
         detail={t(canSetUp ? `budget.empty.${scope}Detail` : 'budget.empty.memberDetail')}
         action={canSetUp ? { label: t('budget.setUp'), onPress: onSetUp } : undefined}
       />
-      <MoneyFooter />
+      <Disclaimer />
     </ScrollContent>
   );
 }

@@ -7,6 +7,7 @@ import { sortGoals } from '../../../../domain/money/goals';
 import { MONEY_SCOPES, type SavingsGoal } from '../../../../domain/money/rows';
 import {
   CardList,
+  Disclaimer,
   EmptyState,
   FlatTouchable,
   Icon,
@@ -17,7 +18,6 @@ import {
 import { spacing } from '../../../theme';
 import { formatPartOfTotal } from '../moneyText';
 import { GoalProgress } from './GoalProgress';
-import { MoneyFooter } from './MoneyFooter';
 
 interface GoalsTabProps {
   goals: readonly SavingsGoal[];
@@ -69,7 +69,7 @@ export function GoalsTab({ goals, today, addAction, onOpenGoal }: GoalsTabProps)
           action={addAction}
         />
       }
-      footer={<MoneyFooter />}
+      footer={<Disclaimer />}
     />
   );
 }

@@ -6,7 +6,7 @@ import { calculateDebts, selectOwnDebts, type Debt } from '../../../../domain/mo
 import { canEditRepayment, listRepresentedIds } from '../../../../domain/money/permissions';
 import { DEFAULT_CATEGORY, type Repayment, type Transaction } from '../../../../domain/money/rows';
 import { getShareCents } from '../../../../domain/money/shares';
-import { CardList, EmptyState, Row, type Action } from '../../../components';
+import { CardList, Disclaimer, EmptyState, Row, type Action } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatAmount, formatDay, joinDetails } from '../../../i18n/format';
 import { getCategoryIcon } from '../categories';
@@ -14,7 +14,6 @@ import type { MoneyViewer } from '../hooks/useMoneyViewer';
 import { describePayer, describeRepayment } from '../moneyText';
 import { buildMonthSections } from '../sections';
 import { Balances } from './Balances';
-import { MoneyFooter } from './MoneyFooter';
 
 export interface SharedCostActions {
   onOpenTransaction: (transaction: Transaction) => void;
@@ -109,7 +108,7 @@ export function SharedCostsTab({
           action={addAction}
         />
       }
-      footer={<MoneyFooter />}
+      footer={<Disclaimer />}
     />
   );
 }

@@ -60,7 +60,7 @@ export function SavingsGoalEditorView({
   const targetDate = useController({ control, name: 'targetDate' });
   return (
     <FormScreen
-      title={t(goal ? 'goals.edit' : 'goals.add')}
+      title={t(goal ? 'goals.edit' : 'goalEditor.newTitle')}
       submission={submission}
       submitLabel={t('goalEditor.save')}
       deleteAction={
@@ -78,6 +78,7 @@ export function SavingsGoalEditorView({
         control={control}
         name="name"
         label={t('goalEditor.name')}
+        placeholder={t('goalEditor.namePlaceholder')}
         autoFocus={!goal}
         returnKeyType="next"
         submitBehavior="submit"

@@ -1,5 +1,5 @@
+import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateNextRenewalDate } from '../../../../domain/records/renewals';
@@ -78,9 +78,9 @@ export function RenewalCard({
         />
         {canRenew && (
           <Row
-            icon={faCheck}
-            iconTone="success"
+            icon={faArrowsRotate}
             title={t('renewal.renewed')}
+            titleColor="primary"
             subtitle={t('renewal.renewedDescription')}
             onPress={() => setIsOpen(true)}
           />

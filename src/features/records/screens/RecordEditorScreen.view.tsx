@@ -51,7 +51,7 @@ export function RecordEditorView({
   };
   return (
     <FormScreen
-      title={t(`kinds.${kind}.${isNew ? 'add' : 'edit'}`)}
+      title={t(`kinds.${kind}.${isNew ? 'new' : 'edit'}`)}
       submission={submission}
       submitLabel={t(`kinds.${kind}.save`)}
       deleteAction={deleteAction}

@@ -92,6 +92,7 @@ export function TaskEditorView({
         control={form.control}
         name="title"
         label={t('editor.title')}
+        placeholder={t('editor.titlePlaceholder')}
         autoFocus={!storedTask}
       />
       {storedTask && (wasRepeating || hasUnfinishedPause(storedTask.pause, today)) && (

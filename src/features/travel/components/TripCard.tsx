@@ -41,6 +41,7 @@ export function TripCard({
   const stageText = formatNumberedStage(trip.stage);
   const progressText = formatStageProgress(trip.stage, stageProgress);
   const budgetText = formatBudgetSummary(totals);
+  const isOver = isOverBudget(totals);
   const label = [trip.name, timingText, detailsText, stageText, progressText, budgetText]
     .filter(Boolean)
     .join(', ');
@@ -69,10 +70,10 @@ export function TripCard({
         <SplitLine>
           <View style={styles.travellers}>
             {travellers.map(person => (
-              <Avatar key={person.id} person={person} />
+              <Avatar key={person.id} person={person} size={32} />
             ))}
           </View>
-          <Text variant="label" color={isOverBudget(totals) ? 'danger' : 'text'}>
+          <Text variant={isOver ? 'label' : 'supporting'} color={isOver ? 'danger' : undefined}>
             {budgetText}
           </Text>
         </SplitLine>

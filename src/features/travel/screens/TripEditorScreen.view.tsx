@@ -96,6 +96,7 @@ export function TripEditorView({
         control={control}
         name="name"
         label={t('tripEditor.name')}
+        placeholder={t('tripEditor.namePlaceholder')}
         autoCapitalize="words"
         autoFocus={isNew}
       />

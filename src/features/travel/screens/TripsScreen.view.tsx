@@ -30,6 +30,7 @@ export function TripsView({
   const planAction = { label: t('trips.plan'), icon: faPlus, onPress: onPlanTrip };
   const { current, upcoming, ended, completed } = groupTripsByStatus(trips, today);
   const featuredTrips = current.length > 0 ? current : upcoming.slice(0, 1);
+  const hasPlannedTrip = featuredTrips.length > 0;
   const sections = [
     { key: 'ended', title: t('trips.ended'), detail: t('trips.endedDetail'), items: ended },
     {
@@ -40,7 +41,7 @@ export function TripsView({
     { key: 'completed', title: t('trips.completed'), items: completed },
   ];
   return (
-    <Screen title={t('trips.title')} floatingAction={trips.length > 0 ? planAction : undefined}>
+    <Screen title={t('trips.title')} floatingAction={hasPlannedTrip ? planAction : undefined}>
       <CardList
         sections={sections}
         getItemKey={trip => trip.id}
@@ -63,17 +64,15 @@ export function TripsView({
                 onPress={() => onOpenTrip(trip.id)}
               />
             ))}
+            {!hasPlannedTrip && (
+              <EmptyState
+                icon={faRoute}
+                message={t(trips.length === 0 ? 'trips.empty' : 'trips.nonePlanned')}
+                detail={t('trips.emptyDetail')}
+                action={planAction}
+              />
+            )}
           </>
-        }
-        emptyState={
-          trips.length === 0 && (
-            <EmptyState
-              icon={faRoute}
-              message={t('trips.empty')}
-              detail={t('trips.emptyDetail')}
-              action={planAction}
-            />
-          )
         }
       />
     </Screen>
