@@ -41,7 +41,7 @@ test("a photo added offline reaches the recipient's phone with its orientation",
   await fillField(phone, 'Title', 'Fridge');
   await choosePhotos(GEOTAGGED_PHOTO);
   await tapButton(phone, 'Who can see this');
-  await chooseOption(phone, 'Whole household');
+  await chooseOption(phone, 'Everyone');
   await tapDialogButton(phone, 'Save');
   await tapButton(phone, 'Save record');
   await expect(getButton(phone, 'Photo 1 of 1, To send')).toBeVisible();

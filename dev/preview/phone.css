@@ -52,6 +52,10 @@ div:has(+ input[role='switch']) {
 div:has(+ input[role='switch']:checked) {
   left: 22px !important;
 }
+/* In Yoga, text can shrink below the width of its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+}
 /* On a phone, a multiline input grows with its text. */
 textarea {
   field-sizing: content;

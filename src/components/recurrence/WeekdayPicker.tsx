@@ -1,7 +1,7 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, minHeight, radius, spacing } from '../../theme';
 import { FieldError } from '../forms/FieldError';
 import { Text } from '../ui/Text';
@@ -18,6 +18,8 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('recurrence');
+  const rowWidth = useWindowDimensions().width - 2 * spacing.l;
+  const fitsOneRow = rowWidth >= ISO_WEEKDAYS.length * minHeight.touchTarget;
 
   function renderWeekday(weekday: number): ReactElement {
     const isSelected = weekdays.includes(weekday);
@@ -29,7 +31,7 @@ export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps)
         aria-label={moment.weekdays(weekday % 7)}
         aria-checked={isSelected}
         onPress={() => onChange(isSelected ? otherWeekdays : [...otherWeekdays, weekday])}
-        style={[styles.day, isSelected && styles.selectedDay]}
+        style={[styles.day, !fitsOneRow && styles.wrappedDay, isSelected && styles.selectedDay]}
       >
         <Text
           variant={isSelected ? 'button' : 'supporting'}
@@ -43,7 +45,11 @@ export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps)
 
   return (
     <>
-      <View role="group" aria-label={t('weekdays')} style={styles.days}>
+      <View
+        role="group"
+        aria-label={t('weekdays')}
+        style={[styles.days, !fitsOneRow && styles.wrappedDays]}
+      >
         {ISO_WEEKDAYS.map(renderWeekday)}
       </View>
       <FieldError message={error} />
@@ -59,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-evenly',
     rowGap: spacing.s,
   },
+  wrappedDays: { justifyContent: 'flex-start', columnGap: spacing.s },
   day: {
     minWidth: minHeight.touchTarget,
     minHeight: minHeight.touchTarget,
@@ -69,5 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // A quarter of the row, less the gaps.
+  wrappedDay: { minWidth: '22.5%' },
   selectedDay: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

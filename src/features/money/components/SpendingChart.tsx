@@ -1,10 +1,9 @@
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 import type { CategoryTotal } from '../../../../domain/money/periodTotals';
-import { Card, FlatTouchable, IconButton, SplitLine, Text } from '../../../components';
+import { Card, EditButton, FlatTouchable, SplitLine, Text } from '../../../components';
 import { minHeight, spacing, useTheme } from '../../../theme';
 import { describeCategoryTotal } from '../moneyText';
 
@@ -68,9 +67,7 @@ export function SpendingChart({
         <Text role="heading" variant="heading" style={styles.title}>
           {t('budget.chartTitle')}
         </Text>
-        {onEdit && (
-          <IconButton icon={faPen} color="primary" label={t('budget.edit')} onPress={onEdit} />
-        )}
+        {onEdit && <EditButton accessibilityLabel={t('budget.edit')} onPress={onEdit} />}
       </View>
       <Card style={styles.card}>
         {totals.length === 0 && (
@@ -100,6 +97,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: minHeight.touchTarget,
     marginTop: -spacing.s,
+    // Aligns the button's label, not its padding, with the card's edge.
+    marginRight: -spacing.m,
   },
   title: { flex: 1 },
   card: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.s },

@@ -16,6 +16,7 @@ import {
   Section,
   Text,
 } from '../../../components';
+import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatLongDate } from '../../../i18n/format';
 import { getCategoryIcon } from '../categories';
 import { ShareList } from '../components/ShareList';
@@ -37,6 +38,7 @@ export function TransactionDetailView({
 }: TransactionDetailViewProps): ReactElement {
   const { t } = useTranslation('money');
   const { amountCents, category, date, note, paidBy, sharedWith, shareCents } = transaction;
+  const isReadOnly = useIsReadOnly();
   const isShared = isSharedCost(transaction);
   return (
     <Screen title={t(isShared ? 'transaction.sharedCost' : 'budget.spending')}>
@@ -76,6 +78,7 @@ export function TransactionDetailView({
             onPress={onStopSharing}
           />
         )}
+        {!isReadOnly && <Text variant="supporting">{t('transaction.notEditable')}</Text>}
       </ScrollContent>
     </Screen>
   );

@@ -1,11 +1,14 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SETUP_TYPES, type SetupType } from '../../../../domain/travel/rows';
 import { SetupScene } from '../../../assets/illustrations/SetupScene';
 import { FlatTouchable, Icon, Text } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
+
+/** The narrowest window that fits three tiles at the default text size. */
+const THREE_COLUMN_WIDTH = 360;
 
 interface SetupPickerProps {
   label: string;
@@ -23,6 +26,8 @@ export function SetupPicker({
 }: SetupPickerProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('travel');
+  const { width, fontScale } = useWindowDimensions();
+  const cellStyle = width >= THREE_COLUMN_WIDTH * fontScale ? styles.thirdCell : styles.halfCell;
   return (
     <View role="group" aria-label={label} style={styles.grid}>
       {SETUP_TYPES.map(setupType => {
@@ -35,7 +40,7 @@ export function SetupPicker({
             aria-label={name}
             aria-checked={isSelected}
             onPress={() => onPress(setupType)}
-            style={[styles.cell, styles.tile, isSelected && styles.selectedTile]}
+            style={[cellStyle, styles.tile, isSelected && styles.selectedTile]}
           >
             <SetupScene setupType={setupType} style={styles.scene} />
             <View style={styles.caption}>
@@ -53,18 +58,16 @@ export function SetupPicker({
         );
       })}
       {/* Keeps a tile that is alone in the last row from stretching across it. */}
-      <View style={styles.cell} />
+      <View style={cellStyle} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
-  cell: {
-    flexGrow: 1,
-    // A third of the row, less the gaps.
-    minWidth: '31.5%',
-  },
+  // A fraction of the row, less the gaps.
+  thirdCell: { flexGrow: 1, minWidth: '31.5%' },
+  halfCell: { flexGrow: 1, minWidth: '48%' },
   tile: {
     borderRadius: radius.field,
     borderWidth: 2,

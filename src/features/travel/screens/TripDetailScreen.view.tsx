@@ -51,14 +51,15 @@ export function TripDetailView(props: TripDetailViewProps): ReactElement {
   const overview = (
     <>
       {budgetCard}
-      {trip.completedAt === null ? (
+      {trip.completedAt === null && trip.stage !== 'homeReset' && (
         <TonightCard
           itinerary={itinerary}
           today={today}
           onOpenStay={setOpenStayId}
           onBookTonight={() => onAddStay(today, 1)}
         />
-      ) : (
+      )}
+      {trip.completedAt !== null && (
         <Banner tone="success" icon={faFlagCheckered} message={t('trip.completed')} />
       )}
     </>
