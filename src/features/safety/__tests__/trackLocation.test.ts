@@ -1,4 +1,4 @@
-import { FakeBooleanSource } from '../../../../dev/fakes/FakeBooleanSource';
+import { FakeAppLifecycle } from '../../../../dev/fakes/fakeDeviceEvents';
 import { FAKE_POSITION } from '../../../../dev/fakes/fakeGeolocation';
 import { FakeStorage } from '../../../../dev/fakes/FakeStorage';
 import { describeAge, formatCopiedLocation } from '../describeLocation';
@@ -10,7 +10,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 async function startTracking({ keyValueStorage = new FakeStorage(), hasPermission = true } = {}) {
-  const appLifecycle = new FakeBooleanSource();
+  const appLifecycle = new FakeAppLifecycle();
   const phone = { appLifecycle, keyValueStorage, hasPermission, state: null, reportFix: null };
   const geolocation = {
     hasPermission: async () => phone.hasPermission,
