@@ -17,10 +17,13 @@ export function AvatarGroup({ personIds, persons }: AvatarGroupProps): ReactElem
   const listedPersons = [...new Set(personIds)]
     .flatMap(id => persons.get(id) ?? [])
     .sort((left, right) => left.colorIndex - right.colorIndex);
-  const hiddenCount = listedPersons.length - MAX_AVATAR_COUNT;
+  // The count replaces an avatar, so that a large group is no wider than a pair.
+  const shownCount =
+    listedPersons.length > MAX_AVATAR_COUNT ? MAX_AVATAR_COUNT - 1 : listedPersons.length;
+  const hiddenCount = listedPersons.length - shownCount;
   return (
     <View style={styles.group}>
-      {listedPersons.slice(0, MAX_AVATAR_COUNT).map((person, index) => (
+      {listedPersons.slice(0, shownCount).map((person, index) => (
         <View key={person.id} style={index > 0 && styles.overlapping}>
           <Avatar person={person} />
         </View>

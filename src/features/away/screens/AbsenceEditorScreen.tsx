@@ -35,6 +35,7 @@ export function AbsenceEditorScreen({
     <AbsenceEditorView
       initialPeriod={{ personId, from, to }}
       persons={crew.filter(person => canEditAbsence(person, actor))}
+      actorId={actor.personId}
       today={today}
       storedAbsence={
         absence && {

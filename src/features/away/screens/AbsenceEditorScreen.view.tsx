@@ -32,6 +32,7 @@ interface AbsenceEditorViewProps {
   initialPeriod: AbsencePeriod;
   /** The persons whose absences the acting person can edit. */
   persons: Person[];
+  actorId: string;
   today: string;
   /** Absent for a new absence. */
   storedAbsence?: { onReturnToday: () => Promise<void>; onDelete: () => Promise<void> };
@@ -41,6 +42,7 @@ interface AbsenceEditorViewProps {
 export function AbsenceEditorView({
   initialPeriod,
   persons,
+  actorId,
   today,
   storedAbsence,
   onContinue,
@@ -58,6 +60,8 @@ export function AbsenceEditorView({
   const dayCount = countDaysBetween(from.field.value, to.field.value) + 1;
   const state = getAbsenceState(initialPeriod, today);
   const canChoosePerson = !storedAbsence && persons.length > 1;
+  const isOwnAbsence = personId.value === actorId;
+  const personHeading = isOwnAbsence ? t('editor.ownHeading') : t('editor.storedHeading', { name });
 
   function setFirstDay(date: string): void {
     from.field.onChange(date);
@@ -83,8 +87,8 @@ export function AbsenceEditorView({
     >
       <StepHeader
         stepNumber={1}
-        heading={canChoosePerson ? t('editor.heading') : t('editor.storedHeading', { name })}
-        description={t('editor.description')}
+        heading={canChoosePerson ? t('editor.heading') : personHeading}
+        description={t(isOwnAbsence ? 'editor.ownDescription' : 'editor.description')}
       />
       {canChoosePerson && (
         <PersonPicker

@@ -30,7 +30,7 @@ export function TripsView({
   const planAction = { label: t('trips.plan'), icon: faPlus, onPress: onPlanTrip };
   const { current, upcoming, ended, completed } = groupTripsByStatus(trips, today);
   const featuredTrips = current.length > 0 ? current : upcoming.slice(0, 1);
-  const hasPlannedTrip = featuredTrips.length > 0;
+  const hasUnfinishedTrip = trips.length > completed.length;
   const sections = [
     { key: 'ended', title: t('trips.ended'), detail: t('trips.endedDetail'), items: ended },
     {
@@ -41,7 +41,7 @@ export function TripsView({
     { key: 'completed', title: t('trips.completed'), items: completed },
   ];
   return (
-    <Screen title={t('trips.title')} floatingAction={hasPlannedTrip ? planAction : undefined}>
+    <Screen title={t('trips.title')} floatingAction={hasUnfinishedTrip ? planAction : undefined}>
       <CardList
         sections={sections}
         getItemKey={trip => trip.id}
@@ -64,7 +64,7 @@ export function TripsView({
                 onPress={() => onOpenTrip(trip.id)}
               />
             ))}
-            {!hasPlannedTrip && (
+            {!hasUnfinishedTrip && (
               <EmptyState
                 icon={faRoute}
                 message={t(trips.length === 0 ? 'trips.empty' : 'trips.nonePlanned')}
