@@ -5,6 +5,6 @@ export const TEST_LOGINS = {
   mia: { displayName: 'Mia', description: 'Member', email: 'mia@example.com' },
 };
 
-export type TestLoginName = keyof typeof TEST_LOGINS;
+type TestLoginName = keyof typeof TEST_LOGINS;
 
 export const TEST_LOGIN_NAMES = Object.keys(TEST_LOGINS) as TestLoginName[];

@@ -1,4 +1,4 @@
-export interface LoggedError {
+interface LoggedError {
   name: string;
   code?: unknown;
   stackFrames?: string[];

@@ -11,13 +11,13 @@ import { startJobWorker } from './jobs/jobWorker';
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
-export interface ListenOptions {
+interface ListenOptions {
   host: string;
   port: number;
   additionalRoutes?: Route[];
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Answers waiting long polls, finishes current requests and jobs, then closes the storage. */
   stop(): Promise<void>;

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-export interface TestSmtpServer {
+interface TestSmtpServer {
   url: string;
   /** The source of each received message, oldest first. */
   messages: string[];

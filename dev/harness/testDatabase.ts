@@ -4,7 +4,7 @@ import { Client, type QueryResult } from 'pg';
 const ADMINISTRATOR_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/postgres';
 
-export interface TestDatabase {
+interface TestDatabase {
   /** Connects as the database's owner, who is no superuser, as on managed PostgreSQL. */
   url: string;
   drop(): Promise<void>;

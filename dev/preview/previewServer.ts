@@ -12,7 +12,7 @@ export async function buildPreview(): Promise<void> {
   await build({ configFile: PREVIEW_CONFIG_FILE, logLevel: 'error' });
 }
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close: () => Promise<void>;
 }

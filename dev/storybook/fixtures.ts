@@ -10,7 +10,7 @@ export const HOUSEHOLD_ID = deriveId('household');
 export const LONG_TITLE =
   'Return the overdue library books and ask whether Bartholomew’s interlibrary loan has finally arrived';
 
-export function buildPerson(
+function buildPerson(
   displayName: string,
   colorIndex: number,
   overrides: Partial<Person> = {},

@@ -11,7 +11,7 @@ interface StoryAnnotations {
 
 export type StoryModule = Record<string, StoryAnnotations> & { default: StoryAnnotations };
 
-export interface ListedStory {
+interface ListedStory {
   id: string;
   parameters: StoryParameters;
   Content: ComponentType;

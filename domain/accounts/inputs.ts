@@ -9,7 +9,7 @@ export const INVITE_LIFETIME_MS = 48 * 60 * 60 * 1000;
 
 const emailFormat = z.email().max(254);
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -23,7 +23,7 @@ export function removeCodeSeparators(code: string): string {
   return code.replace(/[\s\u2010-\u2015-]/g, '');
 }
 
-export const sixDigitCodeSchema = z
+const sixDigitCodeSchema = z
   .string()
   .overwrite(removeCodeSeparators)
   .refine(

@@ -31,7 +31,7 @@ export type CalendarEntry = EntrySource & {
 /** Every date of a range in order, each with its entries in display order. */
 export type EntriesByDate = ReadonlyMap<string, readonly CalendarEntry[]>;
 
-export interface EntryQuery extends ViewedRange {
+interface EntryQuery extends ViewedRange {
   /** `null` selects everyone. */
   personId: string | null;
 }

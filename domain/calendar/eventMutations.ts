@@ -100,7 +100,7 @@ async function isUnsharingUpdate(store: Store, input: UpdateEventInput): Promise
   return isEventAudienceSubset(audience, event);
 }
 
-export async function deleteEvent(store: Store, actor: Actor, { id }: RowIdInput): Promise<void> {
+async function deleteEvent(store: Store, actor: Actor, { id }: RowIdInput): Promise<void> {
   await requireEditableEvent(store, actor, id);
   const exceptions = await listEditableExceptions(store, actor, id);
   await store.deleteRows('events', [id, ...exceptions.map(exception => exception.id)]);

@@ -18,7 +18,7 @@ export const MAX_REMINDER_MINUTES = 28 * 24 * 60;
 export const EVENT_TYPES = ['appointment', 'activity', 'shift', 'birthday'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
-export const EVENT_VISIBILITIES = ['all', 'chosen', 'private'] as const;
+const EVENT_VISIBILITIES = ['all', 'chosen', 'private'] as const;
 
 export const eventDetailFields = {
   title: titleSchema,

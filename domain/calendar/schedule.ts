@@ -15,7 +15,7 @@ const MAX_EVENT_DAY_COUNT = 366;
 export type EventPeriod = Pick<EventSchedule, 'start' | 'end'>;
 
 /** A period as the clocks of one zone show it. An all-day event has no times. */
-export interface LocalPeriod {
+interface LocalPeriod {
   startDate: string;
   endDate: string;
   times: { startTime: string; endTime: string } | null;

@@ -3,7 +3,7 @@ import { titleSchema } from '../core/fields';
 import { compareStrings } from '../core/lists';
 import { describeRule } from '../core/validation';
 
-export const MAX_PASTED_ITEM_COUNT = 200;
+const MAX_PASTED_ITEM_COUNT = 200;
 
 const LIST_MARKER = /^([-*•◦▪–—]\s+)?(\[[ xX]?\]\s*|[☐☑✓✔•]\s*|\d{1,3}[.)]\s+)?/;
 

@@ -8,7 +8,7 @@ import { assertWritable } from '../subscription/status';
 import { assertAppUser, assertOwner } from './persons';
 import { PERSON_DEFAULTS, personSchema } from './rows';
 
-export const MAX_MANAGED_PERSON_COUNT = 30;
+const MAX_MANAGED_PERSON_COUNT = 30;
 
 const createManagedPersonInputSchema = z.object({
   id: idSchema,

@@ -9,7 +9,7 @@ import {
 import { expandFixedPeriodRule, isFixedPeriodRule } from './fixedPeriodRules';
 import { parseRecurrenceRule, type Recurrence } from './recurrenceRule';
 
-export interface RecurrenceRange extends Recurrence {
+interface RecurrenceRange extends Recurrence {
   fromDate: string;
   toDate: string;
 }

@@ -3,7 +3,7 @@ import { RequestError } from '../core/errors';
 export const SUBSCRIPTION_STATUSES = ['none', 'active', 'grace', 'expired'] as const;
 export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 
-export const GRACE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
 
 export interface Subscription {
   subscriptionStatus: SubscriptionStatus;

@@ -1,6 +1,6 @@
 import type { Mutation } from '../core/mutation';
 
-export interface MutationRequest {
+interface MutationRequest {
   method: Mutation['method'];
   path: string;
   body: Record<string, unknown>;

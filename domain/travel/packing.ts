@@ -4,7 +4,7 @@ import { DEFAULT_CATEGORY } from '../money/rows';
 import type { PackingItem, SetupType } from './rows';
 import { STARTER_CATEGORIES, STARTER_PACKING_ITEMS } from './starter/packingItems';
 
-export interface PackingGroup {
+interface PackingGroup {
   category: string;
   items: PackingItem[];
 }

@@ -5,7 +5,7 @@ import type { Transaction } from '../money/rows';
 import { TRIP_STAGES, type CheckItem, type PackingItem, type Trip, type TripStage } from './rows';
 
 /** An `ended` trip is past its end date, but its Home Reset is unfinished. */
-export type TripStatus = 'current' | 'upcoming' | 'ended' | 'completed';
+type TripStatus = 'current' | 'upcoming' | 'ended' | 'completed';
 
 export interface TripTotals {
   budgetCents: number;

@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, rowSchemas, type CollectionName } from '../../domain/collections';
 
-export interface TableDescription {
+interface TableDescription {
   tableName: string;
   fieldNames: string[];
   /** Selects the row's fields under their JSON names from the household in `$1`. */

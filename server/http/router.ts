@@ -31,7 +31,7 @@ export interface Route {
   handle(request: ApiRequest): Promise<object | void>;
 }
 
-export interface RouteMatch {
+interface RouteMatch {
   route: Route;
   pathParameters: Record<string, string>;
 }

@@ -42,6 +42,6 @@ export const ENGLISH_RESOURCES = {
   unsavedEdits,
 };
 
-export type Namespace = keyof typeof ENGLISH_RESOURCES;
+type Namespace = keyof typeof ENGLISH_RESOURCES;
 
 export const NAMESPACES = Object.keys(ENGLISH_RESOURCES) as Namespace[];

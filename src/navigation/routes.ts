@@ -23,7 +23,7 @@ import { unsavedEditsScreens } from '../features/unsavedEdits';
 import type { RouteName, ScreenProps } from './types';
 
 /** The first screen of each group is the one that opens. */
-export type ScreenGroup = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+type ScreenGroup = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
 
 export const SCREEN_GROUPS = {
   signedOut: { ...signInScreens, ...safetyScreens },

@@ -8,7 +8,7 @@ import { PersonSession, type SessionServices } from './PersonSession';
 
 const CREDENTIALS_KEY = 'credentials';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   | { status: 'storageFailed' }
   | { status: 'signedOut'; wasRevoked: boolean }

@@ -7,7 +7,7 @@ const STORAGE_FORMAT_VERSION = 1;
 const KEY_BATCH_SIZE = 500;
 
 /** A 401 purges the `cache` area and keeps the `unsent` area. Signing out purges both. */
-export type StorageArea = 'cache' | 'unsent';
+type StorageArea = 'cache' | 'unsent';
 
 export function getKeyPrefix(personId: string, area: StorageArea): string {
   return `v${STORAGE_FORMAT_VERSION}/${personId}/${area}/`;

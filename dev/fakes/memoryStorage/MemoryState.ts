@@ -16,12 +16,12 @@ export interface MemoryAccount {
   personId: string;
 }
 
-export interface MemorySession extends NewSession {
+interface MemorySession extends NewSession {
   id: string;
   account: MemoryAccount;
 }
 
-export interface MemoryHousehold {
+interface MemoryHousehold {
   tables: Tables;
   version: number;
   nextJobAt: Date;

@@ -13,7 +13,7 @@ import { FormContent } from './FormContent';
 import { useDiscardGuard } from './useDiscardGuard';
 import type { FormSubmission } from './useFormSubmission';
 
-export interface DeleteAction {
+interface DeleteAction {
   label: string;
   confirmation: Pick<Confirmation, 'title' | 'message'>;
   onDelete: () => Promise<void>;

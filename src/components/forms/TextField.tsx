@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 import { BareInput, type BareInputProps, type InputHandle } from './BareInput';
 import { FieldError } from './FieldError';
 
-export interface TextFieldProps extends Omit<BareInputProps, 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<BareInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   /** Fixed text before the value, such as a currency sign. */
   prefix?: string;
@@ -19,7 +19,7 @@ export interface TextFieldProps extends Omit<BareInputProps, 'onFocus' | 'onBlur
   error?: string | null;
 }
 
-export function TextField({
+function TextField({
   label,
   prefix,
   hint,

@@ -17,12 +17,12 @@ type Visibility = (typeof VISIBILITIES)[number];
 
 export const VISIBILITY_ICONS = { private: faLock, chosen: faUserGroup, all: faHouse };
 
-export interface VisibilityChoice {
+interface VisibilityChoice {
   visibility: Visibility;
   viewerIds: string[];
 }
 
-export interface VisibilityFormProps {
+interface VisibilityFormProps {
   value: VisibilityChoice;
   /** The persons who can be chosen. */
   candidates: readonly AvatarPerson[];

@@ -31,7 +31,7 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
   });
 }
 
-export function ConfirmationDialog({
+function ConfirmationDialog({
   title,
   message,
   confirmLabel,

@@ -38,7 +38,7 @@ export const eventFormSchema = eventValuesSchema
 
 /** The dates and times are those of `timezone`. */
 export type EventFormValues = z.output<typeof eventFormSchema>;
-export type EventForm = UseFormReturn<EventFormValues, unknown, EventFormValues>;
+type EventForm = UseFormReturn<EventFormValues, unknown, EventFormValues>;
 
 export function buildNewEventValues(date: string, timezone: string): EventFormValues {
   const { excludedDates, seriesId, originalDate, ...defaults } = EVENT_DEFAULTS;

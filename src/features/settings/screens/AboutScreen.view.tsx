@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Logo } from '../../../assets/illustrations/Logo';
 import { Badge, Card, CardList, Disclaimer, Row, Screen, Sheet, Text } from '../../../components';
 
-export interface Licence {
+interface Licence {
   /** The works that share this exact text. */
   names: string[];
   type: string;
