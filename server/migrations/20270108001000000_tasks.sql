@@ -106,6 +106,8 @@ create table task_occurrences (
 );
 
 create index on task_occurrences (household_id, series_id, due_date);
+-- Keeps the cost of loadReminderTables independent of a household's history.
+create index on task_occurrences (household_id, due_date);
 
 call protect_table('task_occurrences');
 call track_row_changes('task_occurrences');

@@ -26,6 +26,10 @@ create table records (
   )
 );
 
+-- These keep the cost of loadReminderTables independent of a household's history.
+create index on records (household_id, renewal_date) where renewal_date is not null;
+create index on records (household_id, category);
+
 call protect_table('records');
 call track_row_changes('records');
 
@@ -148,6 +152,8 @@ create table medication_doses (
 );
 
 create index on medication_doses (household_id, record_id);
+-- Keeps the cost of loadReminderTables independent of a household's history.
+create index on medication_doses (household_id, due_date);
 
 call protect_table('medication_doses');
 call track_row_changes('medication_doses');

@@ -36,6 +36,9 @@ create table events (
 );
 
 create index on events (household_id, series_id) where series_id is not null;
+-- These keep the cost of loadReminderTables independent of a household's history.
+create index on events (household_id, start) where reminder_minutes is not null and rrule is null;
+create index on events (household_id, start) where reminder_minutes is not null and rrule is not null;
 
 call protect_table('events');
 call track_row_changes('events');
