@@ -1,5 +1,5 @@
 import { addDays, getIsoWeekday } from '../../domain/dates/calendarDates';
-import { DAY_MINUTES } from '../../domain/dates/zonedTime';
+import { DAY_MINUTES } from '../../domain/dates/durations';
 import { addEvent, buildAllDayPeriod, buildTimedPeriod } from '../harness/events';
 import type { DemoHousehold } from './demoHousehold';
 

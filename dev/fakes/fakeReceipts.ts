@@ -1,6 +1,5 @@
+import { DAY_MS } from '../../domain/dates/durations';
 import type { ReceiptVerifier } from '../../server/billing/receiptVerifier';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export type FakeReceiptStatus = 'active' | 'grace' | 'expired';
 

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { pickChangedFields } from '../core/changedFields';
-import { RequestError } from '../core/errors';
+import { createInvalidInputError } from '../core/errors';
 import { dateSchema, idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
 import { assertRangeOrder } from '../core/validation';
-import { resolvePersonIds } from '../crew/personIds';
-import { assertCurrentPersons } from '../crew/persons';
+import { assertCurrentPerson, resolvePersonIds } from '../crew/personIds';
 import { getEarlierDate, getLaterDate } from '../dates/calendarDates';
 import { getRetentionStartDate } from '../tasks/retention';
 import { saveRows } from '../tasks/saveRows';
@@ -39,7 +38,7 @@ async function resolveAbsence(store: Store, absence: Absence): Promise<Absence> 
   ].filter(id => id !== null);
   if (coverPersonIds.includes(absence.personId)) {
     const message = `personId (${absence.personId}) must not be their own cover person`;
-    throw new RequestError(400, 'invalid_input', message);
+    throw createInvalidInputError(message);
   }
   const currentIds = await resolvePersonIds(store, 'coverPersonId', [...new Set(coverPersonIds)]);
   const isRemoved = (id: string | null): boolean => id !== null && !currentIds.includes(id);
@@ -80,7 +79,7 @@ async function createAbsence(
   context: MutationContext,
   input: z.output<typeof createAbsenceInputSchema>,
 ): Promise<void> {
-  await assertCurrentPersons(store, 'personId', [input.personId]);
+  await assertCurrentPerson(store, 'personId', input.personId);
   await assertAbsenceEditable(store, context, input.personId);
   const state = getAbsenceState(input, context.today);
   const absence = await resolveAbsence(store, {

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { timezoneSchema, titleSchema } from '../core/fields';
 import { describeRule } from '../core/validation';
 import { regionSchema } from '../crew/rows';
+import { HOUR_MS } from '../dates/durations';
 
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * 60 * 1000;
 export const MAX_SIGN_IN_ATTEMPT_COUNT = 5;
-export const INVITE_LIFETIME_MS = 48 * 60 * 60 * 1000;
+export const INVITE_LIFETIME_MS = 48 * HOUR_MS;
 
 const emailFormat = z.email().max(254);
 

@@ -10,10 +10,11 @@ import {
   timezoneSchema,
   titleSchema,
 } from '../core/fields';
+import { DAY_MINUTES } from '../dates/durations';
 import { recurrenceRuleSchema } from '../recurrence/recurrenceRule';
 
 const MAX_LOCATION_LENGTH = 240;
-export const MAX_REMINDER_MINUTES = 28 * 24 * 60;
+export const MAX_REMINDER_MINUTES = 28 * DAY_MINUTES;
 
 export const EVENT_TYPES = ['appointment', 'activity', 'shift', 'birthday'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];

@@ -1,4 +1,4 @@
-import { RequestError } from '../core/errors';
+import { createInvalidInputError, RequestError } from '../core/errors';
 import { assertRangeOrder } from '../core/validation';
 import { addDays, countDaysBetween } from '../dates/calendarDates';
 import { getLocalDate, getLocalTime, toInstant } from '../dates/zonedTime';
@@ -102,7 +102,7 @@ function resolvePeriod({ allDay, start, end, timezone }: EventSchedule): EventPe
   }
   if (!isInstant(start) || !isInstant(end)) {
     const message = `start (${start}) and end (${end}) must be instants unless allDay is true`;
-    throw new RequestError(400, 'invalid_input', message);
+    throw createInvalidInputError(message);
   }
   return { start, end };
 }

@@ -11,6 +11,14 @@ export class RequestError extends Error {
   }
 }
 
+export function createInvalidInputError(message: string): RequestError {
+  return new RequestError(400, 'invalid_input', message);
+}
+
+export function createLimitReachedError(message: string): RequestError {
+  return new RequestError(409, 'limit_reached', message);
+}
+
 export function createForbiddenError(message: string): RequestError {
   return new RequestError(403, 'forbidden', message);
 }

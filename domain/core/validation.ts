@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { RequestError } from './errors';
+import { createInvalidInputError, RequestError } from './errors';
 
 /**
  * Schemas carry no message text. A failed refinement has a `code`, which a form translates into
@@ -45,7 +45,7 @@ export function parseInput<Schema extends z.ZodType>(
   const result = schema.safeParse(input, { reportInput: true });
   if (!result.success) {
     const message = result.error.issues.slice(0, 5).map(formatIssue).join('; ');
-    throw new RequestError(400, 'invalid_input', message);
+    throw createInvalidInputError(message);
   }
   return result.data;
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { hasFields } from '../core/changedFields';
-import { createForbiddenError, RequestError } from '../core/errors';
+import { createForbiddenError, createLimitReachedError } from '../core/errors';
 import { idSchema, timeSchema, titleSchema, unsetFieldSchema } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
 import { assertWritable } from '../subscription/status';
-import { assertAppUser, assertOwner } from './persons';
+import { assertAppUser } from './personIds';
+import { assertOwner } from './persons';
 import { PERSON_DEFAULTS, personSchema } from './rows';
 
 const MAX_MANAGED_PERSON_COUNT = 30;
@@ -49,9 +50,7 @@ async function createManagedPerson(
     person => person.role === 'managed' && !person.removedAt,
   ).length;
   if (managedCount >= MAX_MANAGED_PERSON_COUNT) {
-    throw new RequestError(
-      409,
-      'limit_reached',
+    throw createLimitReachedError(
       `a household has at most ${MAX_MANAGED_PERSON_COUNT} managed persons`,
     );
   }

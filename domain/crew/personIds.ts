@@ -1,6 +1,15 @@
 import { RequestError } from '../core/errors';
 import type { Store } from '../core/store';
+import { isAppUser } from './persons';
 import type { PersonRole } from './rows';
+
+function createUnknownPersonError(
+  fieldName: string,
+  personId: string,
+  reason: string,
+): RequestError {
+  return new RequestError(400, 'unknown_person', `${fieldName} (${personId}) ${reason}`);
+}
 
 /**
  * Validates the ids in the input field `fieldName`, and omits those of removed persons, whom a
@@ -19,8 +28,8 @@ export async function resolvePersonIds(
   const personsById = new Map(persons.map(person => [person.id, person]));
   const unknownId = personIds.find(id => !personsById.has(id));
   if (unknownId !== undefined) {
-    const message = `${fieldName} (${unknownId}) must be a person of the household with role ${roles.join(' or ')}`;
-    throw new RequestError(400, 'unknown_person', message);
+    const reason = `must be a person of the household with role ${roles.join(' or ')}`;
+    throw createUnknownPersonError(fieldName, unknownId, reason);
   }
   return personIds.filter(id => personsById.get(id)?.removedAt === null);
 }
@@ -42,4 +51,42 @@ export function resolveReaderIds(
   personIds: string[],
 ): Promise<string[]> {
   return resolvePersonIds(store, fieldName, personIds, ['owner', 'member']);
+}
+
+/** Throws unless every id is a person of the household, current or removed. */
+export async function assertKnownPersons(
+  store: Store,
+  idsByFieldName: Record<string, readonly string[]>,
+): Promise<void> {
+  const persons = await store.listRows('persons', {
+    id: { in: Object.values(idsByFieldName).flat() },
+  });
+  for (const [fieldName, ids] of Object.entries(idsByFieldName)) {
+    const unknownId = ids.find(id => !persons.some(person => person.id === id));
+    if (unknownId !== undefined) {
+      throw createUnknownPersonError(fieldName, unknownId, 'has never been in the household');
+    }
+  }
+}
+
+export async function assertCurrentPerson(
+  store: Store,
+  fieldName: string,
+  personId: string,
+): Promise<void> {
+  const person = await store.getRow('persons', personId);
+  if (person === null || person.removedAt !== null) {
+    throw createUnknownPersonError(fieldName, personId, 'is not in the household');
+  }
+}
+
+export async function assertAppUser(
+  store: Store,
+  fieldName: string,
+  personId: string,
+): Promise<void> {
+  const person = await store.getRow('persons', personId);
+  if (person === null || !isAppUser(person)) {
+    throw createUnknownPersonError(fieldName, personId, 'must be the Owner or a Member');
+  }
 }

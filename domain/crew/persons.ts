@@ -1,6 +1,5 @@
-import { createForbiddenError, RequestError } from '../core/errors';
+import { createForbiddenError } from '../core/errors';
 import type { Actor } from '../core/mutation';
-import type { Store } from '../core/store';
 import type { Tables } from '../core/tables';
 import { getSubscriptionStatus } from '../subscription/status';
 import type { Household, Person } from './rows';
@@ -37,40 +36,5 @@ export function findActor(tables: Tables, personId: string, now: Date): Actor | 
 export function assertOwner(actor: Actor): void {
   if (actor.role !== 'owner') {
     throw createForbiddenError(`role (${actor.role}) must be owner`);
-  }
-}
-
-/** Throws unless every id in the input field `fieldName` is a current person of the household. */
-export async function assertCurrentPersons(
-  store: Store,
-  fieldName: string,
-  personIds: readonly string[],
-): Promise<void> {
-  if (personIds.length === 0) {
-    return;
-  }
-  const persons = await store.listRows('persons', { id: { in: personIds }, removedAt: null });
-  const unknownId = personIds.find(id => !persons.some(person => person.id === id));
-  if (unknownId !== undefined) {
-    throw new RequestError(
-      400,
-      'unknown_person',
-      `${fieldName} (${unknownId}) is not in the household`,
-    );
-  }
-}
-
-export async function assertAppUser(
-  store: Store,
-  fieldName: string,
-  personId: string,
-): Promise<void> {
-  const person = await store.getRow('persons', personId);
-  if (person === null || !isAppUser(person)) {
-    throw new RequestError(
-      400,
-      'unknown_person',
-      `${fieldName} (${personId}) must be the Owner or a Member`,
-    );
   }
 }

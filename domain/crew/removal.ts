@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { createNotFoundError, RequestError } from '../core/errors';
+import { createInvalidInputError, createNotFoundError, RequestError } from '../core/errors';
 import { idSchema } from '../core/fields';
 import type { MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
 import { handOverTasks } from '../tasks/handOverTasks';
 import { removeTraveller } from '../travel/removeTraveller';
-import { assertAppUser, assertOwner } from './persons';
+import { assertAppUser } from './personIds';
+import { assertOwner } from './persons';
 
 export const removePersonInputSchema = z.object({
   id: idSchema,
@@ -40,11 +41,7 @@ export async function handOverDuties(
   const successorId =
     input.successorId ?? (await requireRow(store, 'households', context.householdId)).ownerId;
   if (successorId === person.id) {
-    throw new RequestError(
-      400,
-      'invalid_input',
-      `successorId (${successorId}) must differ from id`,
-    );
+    throw createInvalidInputError(`successorId (${successorId}) must differ from id`);
   }
   await assertAppUser(store, 'successorId', successorId);
 

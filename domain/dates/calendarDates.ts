@@ -1,8 +1,7 @@
 import moment from 'moment';
+import { DAY_MS } from './durations';
 
 // Calendar dates are `YYYY-MM-DD` strings. Arithmetic runs in UTC, which has no daylight saving.
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // A month of events parses and formats the same few dates thousands of times.
 const epochMsByDate = new Map<string, number>();

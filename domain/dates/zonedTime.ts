@@ -1,8 +1,6 @@
 import moment from 'moment-timezone';
 import { toEpochMs, toUtcDate } from './calendarDates';
-
-const MINUTE_MS = 60_000;
-export const DAY_MINUTES = 24 * 60;
+import { DAY_MINUTES, MINUTE_MS } from './durations';
 
 const zonesByName = new Map<string, moment.MomentZone>();
 let knownTimezones: Set<string> | null = null;

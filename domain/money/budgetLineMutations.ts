@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createForbiddenError, RequestError } from '../core/errors';
+import { createForbiddenError, createLimitReachedError, RequestError } from '../core/errors';
 import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type Actor, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
@@ -41,7 +41,7 @@ export async function setBudgetLine(
   }
   if (lines.length >= MAX_BUDGET_LINE_COUNT) {
     const message = `budget ${input.budgetId} already has ${MAX_BUDGET_LINE_COUNT} lines`;
-    throw new RequestError(409, 'limit_reached', message);
+    throw createLimitReachedError(message);
   }
   await store.insertRows('budgetLines', [
     { ...input, householdId: context.householdId, formerCategories: [] },

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { createForbiddenError, RequestError } from '../core/errors';
+import { createForbiddenError, createInvalidInputError } from '../core/errors';
 import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type Actor, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
-import { assertKnownPersons } from '../crew/knownPersons';
+import { assertKnownPersons } from '../crew/personIds';
 import { canEditRepayment, canReadRepayment, loadRepresentedIds } from './permissions';
 import { repaymentFields, type Repayment } from './rows';
 
@@ -36,7 +36,7 @@ async function createRepayment(
 ): Promise<void> {
   const { paidBy = context.personId, paidTo, date = context.today } = input;
   if (paidBy === paidTo) {
-    throw new RequestError(400, 'invalid_input', `paidTo (${paidTo}) must differ from paidBy`);
+    throw createInvalidInputError(`paidTo (${paidTo}) must differ from paidBy`);
   }
   await assertKnownPersons(store, { paidBy: [paidBy], paidTo: [paidTo] });
   const repayment: Repayment = {

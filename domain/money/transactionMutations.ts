@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { hasFields } from '../core/changedFields';
-import { createForbiddenError, RequestError } from '../core/errors';
+import { createForbiddenError, createInvalidInputError, RequestError } from '../core/errors';
 import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type Actor, type MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
-import { assertKnownPersons } from '../crew/knownPersons';
+import { assertKnownPersons } from '../crew/personIds';
 import {
   canEditTransaction,
   canReadTransaction,
@@ -56,7 +56,7 @@ async function assertValidReferences(
 ): Promise<void> {
   if (tripId !== null && budgetId !== null) {
     const message = `budgetId (${budgetId}) must be null when tripId (${tripId}) is set`;
-    throw new RequestError(400, 'invalid_input', message);
+    throw createInvalidInputError(message);
   }
   if (tripId !== null) {
     await requireRow(store, 'trips', tripId);

@@ -1,8 +1,9 @@
 import { deleteMatchingRows, type Store } from '../core/store';
+import { DAY_MS } from '../dates/durations';
 import type { Reminder, ReminderSource } from '../reminders/reminder';
 import type { Notification } from './rows';
 
-const RETENTION_DURATION_MS = 30 * 24 * 60 * 60 * 1_000;
+const RETENTION_DURATION_MS = 30 * DAY_MS;
 
 export type ReminderNotification = Notification & ReminderSource & { dueAt: string };
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { RequestError } from '../core/errors';
+import { createInvalidInputError } from '../core/errors';
 import {
   dateSchema,
   idSchema,
@@ -27,7 +27,7 @@ async function logMedicationDose(
 ): Promise<void> {
   const record = await requireEditableRecord(store, context, input.recordId);
   if (getRecordKind(record) !== 'medication') {
-    throw new RequestError(400, 'invalid_input', `recordId (${record.id}) must be a medication`);
+    throw createInvalidInputError(`recordId (${record.id}) must be a medication`);
   }
   // Two phones derive the same id for a scheduled dose. The first entry stays.
   if ((await store.getRow('medicationDoses', input.id))?.recordId === record.id) {

@@ -4,7 +4,7 @@ import { createForbiddenError } from '../core/errors';
 import { idSchema, rowIdInputSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { deleteMatchingRows, requireRow, type Store } from '../core/store';
-import { assertKnownPersons } from '../crew/knownPersons';
+import { assertKnownPersons } from '../crew/personIds';
 import { isAudienceSubset, isShareableArea, resolveAudience } from './audience';
 import { requireEditableRecord } from './permissions';
 import {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getNextOrder } from '../checklists/checklist';
-import { RequestError } from '../core/errors';
+import { createLimitReachedError } from '../core/errors';
 import { idSchema, rowIdInputSchema, titleSchema, type RowIdInput } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import { requireRow, type RowChanges, type Store } from '../core/store';
@@ -54,7 +54,7 @@ export async function appendItems(
   newItems: NewItem[],
 ): Promise<void> {
   if (list.length + newItems.length > MAX_LIST_ITEM_COUNT) {
-    throw new RequestError(409, 'limit_reached', `a list has at most ${MAX_LIST_ITEM_COUNT} items`);
+    throw createLimitReachedError(`a list has at most ${MAX_LIST_ITEM_COUNT} items`);
   }
   const firstOrder = getNextOrder(list);
   await store.insertRows(

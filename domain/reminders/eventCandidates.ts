@@ -4,11 +4,11 @@ import type { CalendarEvent } from '../calendar/rows';
 import { groupBy } from '../core/lists';
 import type { Table, Tables } from '../core/tables';
 import { addDays } from '../dates/calendarDates';
+import { DAY_MINUTES, MINUTE_MS } from '../dates/durations';
 import { toInstant } from '../dates/zonedTime';
 import type { CandidateScope, ReminderCandidate } from './reminder';
 
 const ALL_DAY_START_TIME = '09:00';
-const MINUTES_PER_DAY = 24 * 60;
 
 type EventsByLeadMinutes = Map<number | null, CalendarEvent[]>;
 
@@ -23,7 +23,7 @@ function groupByLeadMinutes(events: Table<'events'>): EventsByLeadMinutes {
 }
 
 export function countLeadDays(leadMinutes: number): number {
-  return Math.ceil(leadMinutes / MINUTES_PER_DAY);
+  return Math.ceil(leadMinutes / DAY_MINUTES);
 }
 
 /** The named persons whose reminder reaches someone who can read the event, or else its owner. */
@@ -36,7 +36,7 @@ function listRemindedPersonIds(event: CalendarEvent, persons: Table<'persons'>):
 }
 
 function subtractMinutes(instant: string, minuteCount: number): string {
-  return new Date(Date.parse(instant) - minuteCount * 60_000).toISOString();
+  return new Date(Date.parse(instant) - minuteCount * MINUTE_MS).toISOString();
 }
 
 function calculateDueAt(
@@ -48,11 +48,8 @@ function calculateDueAt(
     return subtractMinutes(start, leadMinutes);
   }
   // Whole days are calendar days, so that the reminder stays at 09:00 across a daylight-saving change.
-  const date = addDays(start, -Math.floor(leadMinutes / MINUTES_PER_DAY));
-  return subtractMinutes(
-    toInstant(date, ALL_DAY_START_TIME, timezone),
-    leadMinutes % MINUTES_PER_DAY,
-  );
+  const date = addDays(start, -Math.floor(leadMinutes / DAY_MINUTES));
+  return subtractMinutes(toInstant(date, ALL_DAY_START_TIME, timezone), leadMinutes % DAY_MINUTES);
 }
 
 export function listEventCandidates(tables: Tables, scope: CandidateScope): ReminderCandidate[] {

@@ -4,6 +4,7 @@ import type { Tables } from '../core/tables';
 import { getPersonTimezone, isAppUser } from '../crew/persons';
 import type { Household, Person } from '../crew/rows';
 import { addDays } from '../dates/calendarDates';
+import { DAY_MS } from '../dates/durations';
 import { getLocalDate, getLocalTime } from '../dates/zonedTime';
 import { listEventCandidates } from './eventCandidates';
 import { applyQuietHours } from './quietHours';
@@ -11,7 +12,7 @@ import { listRecordCandidates } from './recordCandidates';
 import type { CandidateScope, Reminder } from './reminder';
 import { listTaskCandidates } from './taskCandidates';
 
-const CATCH_UP_DURATION_MS = 24 * 60 * 60 * 1_000;
+const CATCH_UP_DURATION_MS = DAY_MS;
 
 /** The collections that `listReminders` reads. */
 export const REMINDER_COLLECTIONS = [

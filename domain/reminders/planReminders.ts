@@ -1,4 +1,5 @@
 import type { Tables } from '../core/tables';
+import { DAY_MS } from '../dates/durations';
 import { getCatchUpStart, listReminders } from './listReminders';
 import type { Reminder } from './reminder';
 
@@ -7,7 +8,6 @@ const MAX_UPCOMING_COUNT = 60;
 
 // A busy person reaches the limit within days, and the later steps are then never calculated.
 const LOOK_AHEAD_DAY_COUNTS = [2, 8, 24, 60];
-const DAY_MS = 24 * 60 * 60 * 1_000;
 
 export interface ReminderPlan {
   /** Those whose delivery time has passed, since the catch-up start. */

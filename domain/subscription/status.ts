@@ -1,9 +1,10 @@
 import { RequestError } from '../core/errors';
+import { DAY_MS } from '../dates/durations';
 
 export const SUBSCRIPTION_STATUSES = ['none', 'active', 'grace', 'expired'] as const;
 export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 
-const GRACE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 14 * DAY_MS;
 
 export interface Subscription {
   subscriptionStatus: SubscriptionStatus;

@@ -4,7 +4,7 @@ import type { Absence } from '../absences/rows';
 import { idSchema } from '../core/fields';
 import { defineMutation, type MutationContext } from '../core/mutation';
 import type { Store } from '../core/store';
-import { assertCurrentPersons } from '../crew/persons';
+import { assertCurrentPerson } from '../crew/personIds';
 import {
   insertUnscheduledCompletion,
   loadItemOccurrences,
@@ -101,7 +101,9 @@ async function reassignOccurrence(
   context: MutationContext,
   { assigneeId, ...reference }: z.output<typeof reassignInputSchema>,
 ): Promise<void> {
-  await assertCurrentPersons(store, 'assigneeId', assigneeId === null ? [] : [assigneeId]);
+  if (assigneeId !== null) {
+    await assertCurrentPerson(store, 'assigneeId', assigneeId);
+  }
   const occurrences = await loadItemOccurrences(store, reference, context.today);
   const absences = await store.listRows('absences');
   const reassignedRows = occurrences

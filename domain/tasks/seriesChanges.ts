@@ -1,4 +1,4 @@
-import { RequestError } from '../core/errors';
+import { createInvalidInputError } from '../core/errors';
 import { assertRangeOrder } from '../core/validation';
 import { getLaterDate } from '../dates/calendarDates';
 import { alignStartDate, getUntilDate, removeRuleEnd } from '../recurrence/recurrenceRule';
@@ -15,11 +15,7 @@ export function assertValidVersion({
   pausedUntil,
 }: Task): void {
   if (rrule !== null && kind === 'oneoff') {
-    throw new RequestError(
-      400,
-      'invalid_input',
-      `rrule (${rrule}) must be null when kind is oneoff`,
-    );
+    throw createInvalidInputError(`rrule (${rrule}) must be null when kind is oneoff`);
   }
   if (rrule !== null) {
     assertRangeOrder(
@@ -31,11 +27,7 @@ export function assertValidVersion({
     return;
   }
   if (pausedFrom === null) {
-    throw new RequestError(
-      400,
-      'invalid_input',
-      `pausedUntil (${pausedUntil}) requires pausedFrom`,
-    );
+    throw createInvalidInputError(`pausedUntil (${pausedUntil}) requires pausedFrom`);
   }
   assertRangeOrder(
     { name: 'pausedFrom', value: pausedFrom },

@@ -1,14 +1,13 @@
 import { RequestError } from '../../domain/core/errors';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates/durations';
 import type { ServerDependencies } from '../dependencies';
 import { calculateHash } from './secrets';
 
-const MINUTE_MS = 60_000;
-
 // Mobile carriers put many customers behind one address, so limits per address are the loosest.
 const RATE_LIMITS = {
-  requestBatchesPerSession: { maxCount: 500, windowMs: 60 * MINUTE_MS },
+  requestBatchesPerSession: { maxCount: 500, windowMs: HOUR_MS },
   codesPerEmail: { maxCount: 5, windowMs: 15 * MINUTE_MS },
-  dailyCodesPerEmail: { maxCount: 20, windowMs: 24 * 60 * MINUTE_MS },
+  dailyCodesPerEmail: { maxCount: 20, windowMs: DAY_MS },
   codesPerAddress: { maxCount: 300, windowMs: 15 * MINUTE_MS },
   failedJoinsPerAddress: { maxCount: 20, windowMs: 15 * MINUTE_MS },
   failedJoinsPerServer: { maxCount: 200, windowMs: 15 * MINUTE_MS },

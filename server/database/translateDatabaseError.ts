@@ -1,5 +1,9 @@
 import { DatabaseError } from 'pg';
-import { RequestError } from '../../domain/core/errors';
+import {
+  createForbiddenError,
+  createInvalidInputError,
+  RequestError,
+} from '../../domain/core/errors';
 
 // SQLSTATE classes: connection, transaction rollback, resources, operator intervention.
 const TRANSIENT_ERROR_CLASSES = ['08', '40', '53', '57'];
@@ -36,9 +40,9 @@ export function translateDatabaseError(error: unknown): Error {
         `${table} already has such a row (${constraint})`,
       );
     case '23514':
-      return new RequestError(400, 'invalid_input', `the input violates ${constraint}`);
+      return createInvalidInputError(`the input violates ${constraint}`);
     case '42501':
-      return new RequestError(403, 'forbidden', error.message);
+      return createForbiddenError(error.message);
     default:
       return error;
   }

@@ -1,6 +1,10 @@
 import type { IncomingMessage } from 'node:http';
 import type { z } from 'zod';
-import { createUnauthenticatedError, RequestError } from '../../domain/core/errors';
+import {
+  createInvalidInputError,
+  createUnauthenticatedError,
+  RequestError,
+} from '../../domain/core/errors';
 import { parseInput } from '../../domain/core/validation';
 import { calculateHash } from '../auth/secrets';
 import type { Caller } from '../storage';
@@ -17,10 +21,10 @@ function parseJsonObject(body: Buffer): object {
   try {
     value = JSON.parse(utf8Decoder.decode(body));
   } catch {
-    throw new RequestError(400, 'invalid_input', 'the request body must be JSON in UTF-8');
+    throw createInvalidInputError('the request body must be JSON in UTF-8');
   }
   if (typeof value !== 'object' || value === null || Array.isArray(value)) {
-    throw new RequestError(400, 'invalid_input', 'the request body must be a JSON object');
+    throw createInvalidInputError('the request body must be a JSON object');
   }
   return value;
 }
@@ -104,7 +108,7 @@ export class ApiRequest {
       });
       this.message.on('end', () => resolve(Buffer.concat(chunks)));
       this.message.on('error', () =>
-        reject(new RequestError(400, 'invalid_input', 'the request body is incomplete')),
+        reject(createInvalidInputError('the request body is incomplete')),
       );
     });
   }

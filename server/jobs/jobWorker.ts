@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR_MS } from '../../domain/dates/durations';
 import type { ServerDependencies } from '../dependencies';
 import { describeErrorForLog } from '../logging';
 import { runHouseholdJob } from './householdJobs';
 
 const CONCURRENT_JOB_COUNT = 2;
 const POLL_INTERVAL_MS = 1_000;
-const CLEANUP_INTERVAL_MS = 60 * 60 * 1_000;
+const CLEANUP_INTERVAL_MS = HOUR_MS;
 
 /** Resolves after `shutdownSignal` aborts and the running jobs finish. */
 export async function startJobWorker(

@@ -9,9 +9,9 @@ import type { Reminder } from '../../domain/reminders/reminder';
 import { getVersionOn, listVersions } from '../../domain/tasks/series';
 import { i18n } from '../i18n';
 import {
+  formatDay,
   formatInstantTime,
   formatList,
-  formatRelativeDay,
   formatShortDate,
   joinDetails,
 } from '../i18n/format';
@@ -30,13 +30,9 @@ interface SourceText {
   isPrivate: boolean;
 }
 
-function formatDay(date: string, { today }: ReminderTextContext): string {
-  return formatRelativeDay(date, today) ?? formatShortDate(date, today);
-}
-
 function formatDayAndTime(instant: string, context: ReminderTextContext): string {
   return i18n.t('reminders:dayAndTime', {
-    day: formatDay(getLocalDate(instant, context.timezone), context),
+    day: formatDay(getLocalDate(instant, context.timezone), context.today),
     time: formatInstantTime(instant, context.timezone),
   });
 }
@@ -64,7 +60,9 @@ function describeEvent(
   }
   return {
     title: event.title,
-    detail: (event.allDay ? formatDay : formatDayAndTime)(occurrence.start, context),
+    detail: event.allDay
+      ? formatDay(occurrence.start, context.today)
+      : formatDayAndTime(occurrence.start, context),
     isPrivate: event.visibility !== 'all',
   };
 }

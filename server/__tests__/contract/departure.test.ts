@@ -7,14 +7,10 @@ import {
   createTestHousehold,
   setSubscription,
 } from '../../../dev/harness/households';
+import { addRecord } from '../../../dev/harness/records';
 import { buildTaskInput } from '../../../dev/harness/taskInputs';
 import { TestClient } from '../../../dev/harness/TestClient';
 import { STORAGE_KINDS } from '../../../dev/harness/testServer';
-import { createId } from '../../../domain/core/ids';
-
-function createRecord(person, title, sharedWith = []) {
-  return person.mutate('createRecord', { id: createId(), area: 'health', title, sharedWith });
-}
 
 async function listRecordTitles(person) {
   return (await person.listRows('records')).map(record => record.title);
@@ -45,8 +41,8 @@ describe.each(STORAGE_KINDS)('leaving a household on %s', storageKind => {
   });
 
   it('ends shares in both directions, even after the Member rejoins', async () => {
-    await createRecord(owner, "Sam's record", [member.personId]);
-    await createRecord(member, "Jo's record", [owner.personId]);
+    await addRecord(owner, { title: "Sam's record", sharedWith: [member.personId] });
+    await addRecord(member, { title: "Jo's record", sharedWith: [owner.personId] });
     await removeMember();
     await addMember(owner, 'Jo', member);
     expect([await listRecordTitles(owner), await listRecordTitles(member)]).toEqual([
@@ -80,8 +76,7 @@ describe.each(STORAGE_KINDS)('leaving a household on %s', storageKind => {
 
   it("leaves a removed managed person's records with their carer", async () => {
     const managedId = await addManagedPerson(owner, 'Leo', member);
-    await member.mutate('createRecord', {
-      id: createId(),
+    await addRecord(member, {
       area: 'health',
       title: 'Asthma plan',
       subjectId: managedId,
@@ -95,7 +90,7 @@ describe.each(STORAGE_KINDS)('leaving a household on %s', storageKind => {
 
   it('carries private rows into a household that someone alone joins', async () => {
     const joiner = await createOwner(server);
-    await createRecord(joiner, 'Blood test');
+    await addRecord(joiner, { title: 'Blood test' });
     await addMember(owner, 'Alex', joiner);
     expect([await listRecordTitles(owner), await listRecordTitles(joiner)]).toEqual([
       [],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { instantSchema } from '../../../domain/core/fields';
 import { applyMutation, createMutationContext, type Mutation } from '../../../domain/core/mutation';
 import { parseInput } from '../../../domain/core/validation';
+import { DAY_MS } from '../../../domain/dates/durations';
 import { mutations } from '../../../domain/mutations';
 import { EDITED_AT_HEADER, IDEMPOTENCY_KEY_HEADER } from '../../../domain/sync/protocol';
 import { calculateHash } from '../../auth/secrets';
@@ -10,7 +11,7 @@ import type { ApiRequest } from '../ApiRequest';
 import type { Route } from '../router';
 
 // Bounds the work that a phone with a wrong clock causes, such as generating past occurrences.
-const MAX_EDIT_AGE_MS = 366 * 24 * 60 * 60 * 1000;
+const MAX_EDIT_AGE_MS = 366 * DAY_MS;
 
 const headersSchema = z.object({
   [IDEMPOTENCY_KEY_HEADER]: z.string().min(1).max(200).optional(),

@@ -1,7 +1,7 @@
 import type { EventOccurrence } from '../../../domain/calendar/occurrences';
 import { toLocalPeriod } from '../../../domain/calendar/schedule';
 import { countDaysBetween } from '../../../domain/dates/calendarDates';
-import { DAY_MINUTES } from '../../../domain/dates/zonedTime';
+import { DAY_MINUTES } from '../../../domain/dates/durations';
 import { i18n } from '../../i18n';
 import {
   formatDateRange,

@@ -1,7 +1,7 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DAY_MINUTES } from '../../../../domain/dates/zonedTime';
+import { DAY_MINUTES } from '../../../../domain/dates/durations';
 import { SelectRow } from '../../../components';
 import { describeReminder } from '../describeEvent';
 

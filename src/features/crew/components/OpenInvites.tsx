@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { compareStrings } from '../../../../domain/core/lists';
 import type { Invite } from '../../../../domain/crew/rows';
+import { HOUR_MS } from '../../../../domain/dates/durations';
 import { Button, Row, RowGroup, Section } from '../../../components';
 import { formatInviteCode } from './InviteSheet';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 export interface OpenInvitesProps {
   invites: readonly Invite[];
