@@ -17,7 +17,7 @@ export interface DeviceState {
   shownReminders: PushReminder[];
   /** A tap that the app has not received yet. */
   tappedReminder: PushReminder | null;
-  /** What the app handed to the operating system, oldest first. */
+  /** The app's calls to the operating system, oldest first. */
   systemCalls: string[];
 }
 

@@ -13,7 +13,7 @@ export interface AbsenceSummary {
   /** Follows the phone's date, because the stored state lags while the phone is offline. */
   state: Absence['state'];
   coverPersons: Person[];
-  /** The person's occurrences still to come that nobody at home has. */
+  /** The person's upcoming occurrences that have no cover. */
   uncoveredCount: number;
 }
 

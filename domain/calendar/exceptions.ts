@@ -54,7 +54,7 @@ function inheritSeriesChanges(
   };
 }
 
-/** Carries a change of a series to its exceptions from `fromDate` onward. */
+/** Applies a change of a series to its exceptions from `fromDate` onward. */
 export async function updateExceptions(
   store: Store,
   actor: Actor,

@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween } from '../dates/calendarDates';
 import { getLocalDate } from '../dates/zonedTime';
 import { expandRecurrence, listNextDates } from '../recurrence/expandRecurrence';
-import { canRuleMatchRange } from '../recurrence/recurrenceRule';
+import { canRuleMatchRange } from '../recurrence/ruleParts';
 import type { CalendarEvent } from './rows';
 import {
   createPeriodCalculator,

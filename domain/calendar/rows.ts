@@ -11,7 +11,7 @@ import {
   titleSchema,
 } from '../core/fields';
 import { DAY_MINUTES } from '../dates/durations';
-import { recurrenceRuleSchema } from '../recurrence/recurrenceRule';
+import { recurrenceRuleSchema } from '../recurrence/supportedRules';
 
 const MAX_LOCATION_LENGTH = 240;
 export const MAX_REMINDER_MINUTES = 28 * DAY_MINUTES;

@@ -2,12 +2,8 @@ import { createInvalidInputError, RequestError } from '../core/errors';
 import { assertRangeOrder } from '../core/validation';
 import { addDays, countDaysBetween } from '../dates/calendarDates';
 import { getLocalDate, getLocalTime, toInstant } from '../dates/zonedTime';
-import {
-  alignStartDate,
-  buildRecurrenceRule,
-  getUntilDate,
-  type Recurrence,
-} from '../recurrence/recurrenceRule';
+import { alignStartDate, buildRecurrenceRule, type Recurrence } from '../recurrence/recurrenceRule';
+import { getUntilDate } from '../recurrence/ruleParts';
 import type { EventSchedule } from './rows';
 
 const MAX_EVENT_DAY_COUNT = 366;

@@ -1,7 +1,8 @@
 import { deriveId } from '../core/ids';
 import { addDays } from '../dates/calendarDates';
 import { getDateIndex } from '../recurrence/expandRecurrence';
-import { parseRecurrenceRule, removeRuleEnd } from '../recurrence/recurrenceRule';
+import { parseRecurrenceRule } from '../recurrence/recurrenceRule';
+import { removeRuleEnd } from '../recurrence/ruleParts';
 import { findNextEventDate } from './occurrences';
 import type { CalendarEvent } from './rows';
 import { createPeriodCalculator, getEventRecurrence } from './schedule';

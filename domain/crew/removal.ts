@@ -3,7 +3,7 @@ import { createInvalidInputError, createNotFoundError, RequestError } from '../c
 import { idSchema } from '../core/fields';
 import type { MutationContext } from '../core/mutation';
 import { requireRow, type Store } from '../core/store';
-import { handOverTasks } from '../tasks/handOverTasks';
+import { transferTasks } from '../tasks/transferTasks';
 import { removeTraveller } from '../travel/removeTraveller';
 import { assertAppUser } from './personIds';
 import { assertOwner } from './persons';
@@ -16,10 +16,10 @@ export const removePersonInputSchema = z.object({
 export type RemovePersonInput = z.output<typeof removePersonInputSchema>;
 
 /**
- * Checks that the caller may remove the person, then passes their tasks and managed Crew to the
+ * Checks that the caller may remove the person, then transfers their tasks and managed Crew to the
  * successor. A Member can remove only themselves, and only the Owner chooses a successor.
  */
-export async function handOverDuties(
+export async function transferResponsibilities(
   store: Store,
   context: MutationContext,
   input: RemovePersonInput,
@@ -45,7 +45,7 @@ export async function handOverDuties(
   }
   await assertAppUser(store, 'successorId', successorId);
 
-  await handOverTasks(store, context, { personId: person.id, successorId });
+  await transferTasks(store, context, { personId: person.id, successorId });
   await removeTraveller(store, person.id, context.today);
   for (const managedPerson of await store.listRows('persons', { carerId: person.id })) {
     await store.updateRow('persons', managedPerson.id, { carerId: successorId });

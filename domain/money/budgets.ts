@@ -19,7 +19,7 @@ export function isSameCategory(left: string, right: string): boolean {
   return getCategoryKey(left) === getCategoryKey(right);
 }
 
-/** Returns a function that finds a category's line. A current name outranks a former one. */
+/** Returns a function that finds a category's line. A current name takes precedence over a former one. */
 export function createLineFinder(
   lines: readonly BudgetLine[],
 ): (category: string) => BudgetLine | undefined {

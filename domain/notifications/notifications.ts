@@ -11,7 +11,7 @@ export function isReminderNotification(row: Notification): row is ReminderNotifi
   return row.dueAt !== null;
 }
 
-/** `deliveredAt` is the time at which the phone rings, even if the server inserts the row later. */
+/** `deliveredAt` is the time of the local notification, even if the server inserts the row later. */
 export function buildReminderNotification({
   deliverAt,
   important,

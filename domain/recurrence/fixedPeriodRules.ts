@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween, getEarlierDate, getIsoWeekday } from '../dates/calendarDates';
-import { isSupportedRule, parseRecurrenceRule } from './recurrenceRule';
+import { parseRecurrenceRule } from './recurrenceRule';
+import { isSupportedRule } from './supportedRules';
 
 /** Whether the rule's dates repeat after a fixed number of days. */
 export function isFixedPeriodRule(rrule: string): boolean {

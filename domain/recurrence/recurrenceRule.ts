@@ -1,7 +1,5 @@
-import { z } from 'zod';
-import { dateSchema } from '../core/fields';
-import { describeRule } from '../core/validation';
 import { addDays, getDayOfMonth, getIsoWeekday, listDates } from '../dates/calendarDates';
+import { getRulePart, getUntilDate, WEEKDAY_CODES } from './ruleParts';
 
 export const MAX_RECURRENCE_INTERVAL = 99;
 export const MAX_RECURRENCE_COUNT = 999;
@@ -26,62 +24,6 @@ export interface Recurrence {
   rrule: string | null;
   startDate: string;
 }
-
-const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
-const WEEKDAY = `(${WEEKDAY_CODES.join('|')})`;
-const DAY_IN_EVERY_MONTH = '(-1|[1-9]|1\\d|2[0-8])';
-
-// Each expression matches the BY parts in alphabetical order. A rule outside these shapes can
-// match no date at all, and rrule then blocks the process for seconds.
-const SUPPORTED_DAY_PARTS = new Map([
-  ['DAILY', /^$/],
-  ['WEEKLY', new RegExp(`^(BYDAY=${WEEKDAY}(,${WEEKDAY}){0,6})?$`)],
-  [
-    'MONTHLY',
-    new RegExp(
-      `^(BYDAY=(-1|\\+?[1-4])${WEEKDAY}|BYMONTHDAY=${DAY_IN_EVERY_MONTH}|BYMONTHDAY=28,29(,30)?;BYSETPOS=-1)?$`,
-    ),
-  ],
-  ['YEARLY', new RegExp(`^(BYMONTH=([1-9]|1[0-2]);BYMONTHDAY=${DAY_IN_EVERY_MONTH})?$`)],
-]);
-
-const SUPPORTED_OTHER_PART =
-  /^(FREQ=[A-Z]+|INTERVAL=[1-9]\d?|COUNT=[1-9]\d{0,2}|UNTIL=\d{8}(T(000000|235959)Z)?|WKST=MO)$/;
-
-function getRulePart(rrule: string, partName: string): string | undefined {
-  const part = rrule.split(';').find(candidate => candidate.startsWith(`${partName}=`));
-  return part?.slice(partName.length + 1);
-}
-
-export function getUntilDate(rrule: string): string | null {
-  const until = getRulePart(rrule, 'UNTIL');
-  return until === undefined
-    ? null
-    : `${until.slice(0, 4)}-${until.slice(4, 6)}-${until.slice(6, 8)}`;
-}
-
-export function isSupportedRule(rrule: string): boolean {
-  const parts = rrule.split(';');
-  const partNames = new Set(parts.map(part => part.split('=')[0]));
-  const dayParts = parts.filter(part => part.startsWith('BY')).sort();
-  const otherParts = parts.filter(part => !part.startsWith('BY'));
-  const supportedDayParts = SUPPORTED_DAY_PARTS.get(getRulePart(rrule, 'FREQ') ?? '');
-  const untilDate = getUntilDate(rrule);
-  return (
-    partNames.size === parts.length &&
-    supportedDayParts?.test(dayParts.join(';')) === true &&
-    otherParts.every(part => SUPPORTED_OTHER_PART.test(part)) &&
-    (untilDate === null || (dateSchema.safeParse(untilDate).success && !partNames.has('COUNT')))
-  );
-}
-
-export const recurrenceRuleSchema = z.string().refine(
-  isSupportedRule,
-  describeRule({
-    code: 'unsupported_repeat_rule',
-    description: 'must be a supported DAILY, WEEKLY, MONTHLY or YEARLY rule',
-  }),
-);
 
 function getWeekdayCode(isoWeekday: number): string {
   return WEEKDAY_CODES[isoWeekday - 1] ?? '';
@@ -189,35 +131,4 @@ export function moveRecurrenceStart(rrule: string | null, startDate: string): Re
 export function isEndBeforeStart(recurrence: Recurrence): boolean {
   const untilDate = recurrence.rrule === null ? null : getUntilDate(recurrence.rrule);
   return untilDate !== null && untilDate < alignStartDate(recurrence);
-}
-
-/** The day that BYMONTHDAY aims at, where -1 is the month's last. */
-export function getRuleMonthDay(rrule: string): number | null {
-  const day = getRulePart(rrule, 'BYMONTHDAY')?.split(',').at(-1);
-  return day === undefined ? null : Number(day);
-}
-
-/** False for a rule that has ended, and for a yearly rule whose month is outside the range. */
-export function canRuleMatchRange(
-  rrule: string,
-  startDate: string,
-  fromDate: string,
-  toDate: string,
-): boolean {
-  if ((getUntilDate(rrule) ?? toDate) < fromDate) {
-    return false;
-  }
-  if (getRulePart(rrule, 'FREQ') !== 'YEARLY') {
-    return true;
-  }
-  const month = getRulePart(rrule, 'BYMONTH')?.padStart(2, '0') ?? startDate.slice(5, 7);
-  const year = Number(fromDate.slice(0, 4)) + (month < fromDate.slice(5, 7) ? 1 : 0);
-  return `${year}-${month}-01` <= toDate;
-}
-
-export function removeRuleEnd(rrule: string): string {
-  return rrule
-    .split(';')
-    .filter(part => !/^(UNTIL|COUNT)=/.test(part))
-    .join(';');
 }

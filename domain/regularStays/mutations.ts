@@ -61,7 +61,7 @@ async function startNextVisit(
   { id }: RowIdInput,
 ): Promise<void> {
   const { resetAt } = await requireRow(store, 'regularStays', id);
-  // A reset that syncs late must not bring back the ticks that a newer one cleared.
+  // A reset that syncs late must not restore the ticks that a newer one cleared.
   if (resetAt === null || editedAt > resetAt) {
     await store.updateRow('regularStays', id, { resetAt: editedAt });
   }

@@ -70,7 +70,7 @@ export function listEventCandidates(tables: Tables, scope: CandidateScope): Remi
           kind: 'event',
           sourceId: event.id,
           sourceDate: date,
-          // Renaming one date of a series replaces it with a new row, which must not ring again.
+          // Renaming one date of a series replaces it with a new row, which must not fire again.
           key: `${event.seriesId ?? event.id}/${start}/${leadMinutes}`,
           subjectId,
           important: event.important,

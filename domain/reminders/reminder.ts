@@ -22,7 +22,7 @@ export interface Reminder extends ReminderSource {
   deliverAt: string;
 }
 
-/** What a source asks for, before quiet hours apply. */
+/** A source's reminder before quiet hours apply. */
 export interface ReminderCandidate extends ReminderSource {
   /** Candidates of one kind with equal keys are one reminder. A new key is delivered again. */
   key: string;

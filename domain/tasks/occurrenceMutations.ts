@@ -65,7 +65,7 @@ async function reopenOccurrence(
     return applyCover({ ...row, ...PENDING_FIELDS, chosenCoverId }, absences);
   });
   await saveRows(store, 'taskOccurrences', occurrences, reopenedRows);
-  // A pause or an edit passes over a completed occurrence, and applies now.
+  // A pause or an edit does not change a completed occurrence, so it applies on reopening.
   await reconcileDate(store, firstOccurrence);
 }
 

@@ -63,7 +63,7 @@ function planDate(version: Task, dueDate: string, storedRows: TaskOccurrence[]):
 }
 
 /**
- * Lists the occurrences that `versions` of one series call for in `range`. They keep the
+ * Lists the occurrences that `versions` of one series schedule in `range`. They keep the
  * completions, skips and reassignments of the series' `storedRows`, and take cover from `absences`.
  */
 export function planOccurrences(

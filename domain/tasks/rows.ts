@@ -9,7 +9,7 @@ import {
   titleSchema,
 } from '../core/fields';
 import { describeRule } from '../core/validation';
-import { recurrenceRuleSchema } from '../recurrence/recurrenceRule';
+import { recurrenceRuleSchema } from '../recurrence/supportedRules';
 
 export const TASK_KINDS = ['routine', 'chore', 'oneoff'] as const;
 
@@ -67,7 +67,7 @@ const taskOccurrenceSchema = z.object({
   originalAssigneeId: idSchema,
   /** Replaces the original assignee for this date. */
   reassignedToId: idSchema.nullable(),
-  /** Cover that was chosen on the occurrence. It outranks the absence's choices and ends with it. */
+  /** Cover that was chosen on the occurrence. It overrides the absence's choices and ends with it. */
   chosenCoverId: idSchema.nullable(),
   coverForId: idSchema.nullable(),
   status: z.enum(['pending', 'done', 'skipped']),

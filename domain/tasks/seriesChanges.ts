@@ -1,7 +1,8 @@
 import { createInvalidInputError } from '../core/errors';
 import { assertRangeOrder } from '../core/validation';
 import { getLaterDate } from '../dates/calendarDates';
-import { alignStartDate, getUntilDate, removeRuleEnd } from '../recurrence/recurrenceRule';
+import { alignStartDate } from '../recurrence/recurrenceRule';
+import { getUntilDate, removeRuleEnd } from '../recurrence/ruleParts';
 import type { Task, TaskChanges } from './rows';
 import { getEffectiveDate, getVersionOn } from './series';
 

@@ -76,7 +76,7 @@ async function updatePackingItem(
   }
 }
 
-/** Puts a trip's item on the permanent list, for every setup. */
+/** Adds a trip's item to the permanent list, for every setup. */
 async function keepPackingItem(
   store: Store,
   _context: MutationContext,

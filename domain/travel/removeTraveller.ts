@@ -1,6 +1,6 @@
 import type { Store } from '../core/store';
 
-/** Takes a departing person off the permanent packing list and the trips that have not started. */
+/** Removes a departing person from the permanent packing list and the trips that have not started. */
 export async function removeTraveller(
   store: Store,
   personId: string,

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates/durations';
 import type { ServerDependencies } from '../dependencies';
 import { calculateHash } from './secrets';
 
-// Mobile carriers put many customers behind one address, so limits per address are the loosest.
+// Mobile carriers put many customers behind one address, so limits per address are the highest.
 const RATE_LIMITS = {
   requestBatchesPerSession: { maxCount: 500, windowMs: HOUR_MS },
   codesPerEmail: { maxCount: 5, windowMs: 15 * MINUTE_MS },

@@ -56,17 +56,17 @@ export class Database extends Connection {
   ): Promise<Result> {
     const client = await this.acquireClient();
     const connection = new Connection(client);
-    let isBroken = false;
+    let hasRollbackFailed = false;
     try {
       await connection.query(BEGIN_STATEMENTS[kind]);
       const result = await operation(connection);
       await connection.query('commit');
       return result;
     } catch (error) {
-      await connection.query('rollback').catch(() => (isBroken = true));
+      await connection.query('rollback').catch(() => (hasRollbackFailed = true));
       throw error;
     } finally {
-      client.release(isBroken);
+      client.release(hasRollbackFailed);
     }
   }
 

@@ -1,6 +1,6 @@
 import { createMutationContext, type Actor } from '../../domain/core/mutation';
 import { isAloneInHousehold } from '../../domain/crew/persons';
-import { handOverDuties, type RemovePersonInput } from '../../domain/crew/removal';
+import { transferResponsibilities, type RemovePersonInput } from '../../domain/crew/removal';
 import type { Caller, MembershipStorage } from '../storage';
 import type { Connection } from './Connection';
 import type { Database } from './Database';
@@ -15,7 +15,7 @@ async function removePerson(
   now: Date,
 ): Promise<void> {
   const store = new PostgresStore(connection, actor.householdId);
-  await handOverDuties(store, createMutationContext(actor, now.toISOString()), input);
+  await transferResponsibilities(store, createMutationContext(actor, now.toISOString()), input);
   await connection.query('select remove_person($1)', [input.id]);
 }
 
@@ -43,7 +43,7 @@ async function leaveAndDeleteAccount(
   await connection.query('select delete_account()');
 }
 
-/** A handover edits tasks that a leaving Member may not, so it runs as the table owner. */
+/** A removal edits tasks that a leaving Member may not, so it runs as the table owner. */
 export function createMembershipStorage(
   database: Database,
   transactions: HouseholdTransactions,

@@ -1,7 +1,7 @@
 import BackgroundFetch, { type BackgroundFetchConfig } from 'react-native-background-fetch';
 import type { BackgroundSync } from '../services/backgroundSync';
 
-// No network is required: without one, a run still replaces the reminders that have rung.
+// No network is required: without one, a run still replaces the reminders that have fired.
 const CONFIG: BackgroundFetchConfig = {
   minimumFetchInterval: 15,
   stopOnTerminate: false,

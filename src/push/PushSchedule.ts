@@ -11,7 +11,7 @@ interface ScheduleEntry {
 
 /**
  * A stored record of what `Push` has been given. It limits calls to what changed, and remembers the
- * reminders that have rung, so that none rings twice.
+ * reminders that have fired, so that none fires twice.
  */
 export class PushSchedule {
   private readonly services: Pick<Services, 'keyValueStorage' | 'push'>;
@@ -58,7 +58,7 @@ export class PushSchedule {
     return Date.parse(entry.at) > now.getTime() ? 'scheduled' : 'past';
   }
 
-  /** Records a due reminder that is not to ring. */
+  /** Records a due reminder that must not fire. */
   suppressReminder(reminderId: string, now: Date): void {
     this.entries.set(reminderId, { at: now.toISOString(), content: null });
   }

@@ -88,7 +88,7 @@ export class ReminderScheduler {
     await this.refreshReminders();
   }
 
-  /** After it resolves, nothing is scheduled or stored. Reminders that are scheduled still ring. */
+  /** After it resolves, nothing is scheduled or stored. Reminders that are scheduled still fire. */
   close(): Promise<void> {
     this.isClosed = true;
     clearTimeout(this.refreshTimer);

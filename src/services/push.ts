@@ -5,7 +5,7 @@ export type PushPermission = 'undetermined' | 'granted' | 'denied';
 export interface PushReminder {
   reminderId: string;
   personId: string;
-  /** The instant at which it rings. An instant in the past rings at once. */
+  /** The instant at which it fires. An instant in the past fires at once. */
   at: string;
   important: boolean;
   /** `title` and `body` appear on the lock screen. */
@@ -25,7 +25,7 @@ export interface Push {
   openAlarmSettings: () => Promise<void>;
   /** Replaces a scheduled reminder that has the same `reminderId`. */
   scheduleReminder: (reminder: PushReminder) => Promise<void>;
-  /** Also dismisses the notification of a reminder that has rung. */
+  /** Also dismisses the notification of a reminder that has fired. */
   cancelReminder: (reminderId: string) => Promise<void>;
   cancelAllReminders: () => Promise<void>;
   /**

@@ -58,14 +58,14 @@ export class Outbox {
     ]);
   }
 
-  /** Unsharing overtakes the failed edits of its row, so their Retry must not restore its readers. */
+  /** Unsharing is sent before the failed edits of its row, whose Retry must not restore its readers. */
   async applyUnsharing(unsharingEntry: OutboxEntry): Promise<void> {
-    const overtakenEntries = this.listFailedEntries().filter(
+    const earlierFailedEntries = this.listFailedEntries().filter(
       entry =>
         entry.sequenceNumber < unsharingEntry.sequenceNumber &&
         entry.input.id === unsharingEntry.input.id,
     );
-    for (const entry of overtakenEntries) {
+    for (const entry of earlierFailedEntries) {
       await this.saveEntries([overrideInput(entry, unsharingEntry)]);
     }
   }

@@ -7,7 +7,7 @@ export class PartitionIndex {
   /** The partitions whose stored value is out of date. */
   readonly dirtyIndexes = new Set<number>();
   private readonly indexesById = new Map<string, number>();
-  private firstVacantIndex = 0;
+  private firstAvailableIndex = 0;
 
   constructor(idsByPartition: string[][] = []) {
     this.partitions = idsByPartition.map(ids => new Set(ids));
@@ -15,7 +15,7 @@ export class PartitionIndex {
   }
 
   recordWrite(id: string): void {
-    const index = this.indexesById.get(id) ?? this.findVacantIndex();
+    const index = this.indexesById.get(id) ?? this.findAvailableIndex();
     (this.partitions[index] ??= new Set()).add(id);
     this.indexesById.set(id, index);
     this.dirtyIndexes.add(index);
@@ -27,14 +27,14 @@ export class PartitionIndex {
       this.partitions[index]?.delete(id);
       this.indexesById.delete(id);
       this.dirtyIndexes.add(index);
-      this.firstVacantIndex = Math.min(this.firstVacantIndex, index);
+      this.firstAvailableIndex = Math.min(this.firstAvailableIndex, index);
     }
   }
 
-  private findVacantIndex(): number {
-    while ((this.partitions[this.firstVacantIndex]?.size ?? 0) >= MAX_PARTITION_ROW_COUNT) {
-      this.firstVacantIndex++;
+  private findAvailableIndex(): number {
+    while ((this.partitions[this.firstAvailableIndex]?.size ?? 0) >= MAX_PARTITION_ROW_COUNT) {
+      this.firstAvailableIndex++;
     }
-    return this.firstVacantIndex;
+    return this.firstAvailableIndex;
   }
 }

@@ -3,7 +3,7 @@ import { createId } from '../../../domain/core/ids';
 import { createMutationContext } from '../../../domain/core/mutation';
 import { requireRow } from '../../../domain/core/store';
 import { assertOwner, isAloneInHousehold } from '../../../domain/crew/persons';
-import { handOverDuties, type RemovePersonInput } from '../../../domain/crew/removal';
+import { transferResponsibilities, type RemovePersonInput } from '../../../domain/crew/removal';
 import type { Caller, MembershipStorage } from '../../../server/storage';
 import type { MemoryState } from './MemoryState';
 import { insertNotice, moveAccount } from './moveAccount';
@@ -14,7 +14,7 @@ export function createMemoryMembership(state: MemoryState): MembershipStorage {
       const actor = state.getActor(caller);
       const now = caller.now.toISOString();
       const store = openStore(actor.householdId);
-      await handOverDuties(store, createMutationContext(actor, now), input);
+      await transferResponsibilities(store, createMutationContext(actor, now), input);
       const account = state.accountsByPersonId.get(input.id);
       const { role, displayName } = await requireRow(store, 'persons', input.id);
       if (role === 'managed' || account === undefined) {

@@ -59,7 +59,7 @@ it('covers a task that is added later', async () => {
 
 it('covers dates beyond the horizon', async () => {
   await createAbsence({ from: '2027-06-01', to: '2027-06-01' });
-  await household.advanceTo('2027-05-20');
+  await household.runJobsAt('2027-05-20');
   expect(household.listAssignments('2027-06-01', '2027-06-02')).toEqual(['06-01 Mia', '06-02 Jo']);
 });
 

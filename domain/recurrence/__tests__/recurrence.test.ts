@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { RRule } from 'rrule';
 import { addDays, toUtcDate, toUtcMidnight } from '../../dates/calendarDates';
 import { expandRecurrence, getDateIndex, listNextDates } from '../expandRecurrence';
-import { buildRecurrenceRule, parseRecurrenceRule, recurrenceRuleSchema } from '../recurrenceRule';
+import { buildRecurrenceRule, parseRecurrenceRule } from '../recurrenceRule';
+import { recurrenceRuleSchema } from '../supportedRules';
 
 const BASE_PATTERN = {
   interval: 1,

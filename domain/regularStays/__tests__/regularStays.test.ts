@@ -17,12 +17,12 @@ async function createItem(text, direction = 'going') {
   return id;
 }
 
-function getLists() {
+function getStayLists() {
   return buildStayLists(household.listRows('regularStayItems'), stayId);
 }
 
 function countCheckedItems() {
-  return calculateListProgress(household.listRows('regularStays')[0], getLists().going)
+  return calculateListProgress(household.listRows('regularStays')[0], getStayLists().going)
     .checkedCount;
 }
 
@@ -60,7 +60,7 @@ it('copies each missing going item once', async () => {
   await createItem('teddy', 'returning');
   await household.mutate('copyGoingItems', { id: stayId });
   await household.mutate('copyGoingItems', { id: stayId });
-  expect(getLists().returning.map(item => item.text)).toEqual(['teddy', 'Hat']);
+  expect(getStayLists().returning.map(item => item.text)).toEqual(['teddy', 'Hat']);
 });
 
 it('reorders a list from which another phone deleted an item', async () => {
@@ -69,10 +69,10 @@ it('reorders a list from which another phone deleted an item', async () => {
     await createItem('B'),
     await createItem('C'),
   ];
-  const itemIds = listReorderedIds(getLists().going, movedId, 1);
+  const itemIds = listReorderedIds(getStayLists().going, movedId, 1);
   await household.mutate('deleteRegularStayItem', { id: deletedId });
   await household.mutate('reorderRegularStayItems', { id: stayId, itemIds });
-  expect(getLists().going.map(item => item.text)).toEqual(['C', 'B']);
+  expect(getStayLists().going.map(item => item.text)).toEqual(['C', 'B']);
 });
 
 it('deletes the items with their stay', async () => {

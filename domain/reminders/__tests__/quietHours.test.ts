@@ -76,10 +76,10 @@ it('holds any reminder for 0 to 25 hours around a daylight-saving change', () =>
   fc.assert(
     fc.property(fc.record({ date, time, quietStart: time, quietEnd: time }), input => {
       const dueAt = toInstant(input.date, input.time, DEFAULTS.timezone);
-      const heldMs =
+      const delayMs =
         Date.parse(calculateDeliveryTime({ ...DEFAULTS, ...input })) - Date.parse(dueAt);
-      expect(heldMs).toBeGreaterThanOrEqual(0);
-      expect(heldMs).toBeLessThan(25 * 3_600_000);
+      expect(delayMs).toBeGreaterThanOrEqual(0);
+      expect(delayMs).toBeLessThan(25 * 3_600_000);
     }),
     { seed: 9, numRuns: 500 },
   );

@@ -42,7 +42,7 @@ export class MemoryHousehold {
     return nextVersionId;
   }
 
-  async advanceTo(date) {
+  async runJobsAt(date) {
     this.today = date;
     await generateOccurrences(this.store, date);
   }

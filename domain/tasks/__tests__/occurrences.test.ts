@@ -31,8 +31,8 @@ describe('generation', () => {
   it('gives seven rows across the end of daylight saving when it runs twice', async () => {
     await household.createTask();
     const today = getLocalDate('2027-04-01T13:30:00Z', TIMEZONE);
-    await household.advanceTo(today);
-    await household.advanceTo(today);
+    await household.runJobsAt(today);
+    await household.runJobsAt(today);
     expect(listWeekItems().map(item => item.occurrence.dueDate.slice(5))).toEqual([
       '04-02',
       '04-03',
@@ -126,7 +126,7 @@ describe('Overdue', () => {
       assigneeIds: [JO.id, MIA.id],
       assignmentMode: 'each',
     });
-    await household.advanceTo(date);
+    await household.runJobsAt(date);
     expect(getWeek().overdueItems).toHaveLength(expectedRowCount);
   });
 
@@ -136,7 +136,7 @@ describe('Overdue', () => {
       assigneeIds: [JO.id, MIA.id],
       assignmentMode: 'each',
     });
-    await household.advanceTo('2027-01-12');
+    await household.runJobsAt('2027-01-12');
     expect(listActionTargets(getWeek().overdueItems[0], MIA.id)).toMatchObject([
       { assigneeId: MIA.id },
     ]);

@@ -43,7 +43,7 @@ class Scenario {
 
   advanceClock({ offset }) {
     this.dayIndex += offset;
-    return this.household.advanceTo(MODEL_DATES[this.dayIndex]);
+    return this.household.runJobsAt(MODEL_DATES[this.dayIndex]);
   }
 
   pauseTask(step) {
@@ -144,7 +144,7 @@ async function replayEdits(household, { edits, dayIndex }) {
   for (const { name, input, editDate } of edits) {
     await household.mutate(name, input, { editDate });
   }
-  await household.advanceTo(MODEL_DATES[dayIndex]);
+  await household.runJobsAt(MODEL_DATES[dayIndex]);
 }
 
 function getOccurrencesById(household) {

@@ -17,7 +17,7 @@ describe('change from date', () => {
       assigneeIds: [JO.id],
     });
     await household.changeTaskFromDate(id, '2027-03-22', { assigneeIds: [MIA.id] });
-    await household.advanceTo('2027-03-20');
+    await household.runJobsAt('2027-03-20');
     expect(household.listAssignments('2027-03-01', '2027-04-19')).toEqual([
       '03-02 Jo',
       '03-16 Jo',
@@ -81,7 +81,7 @@ describe('edit', () => {
 
   it('keeps past occurrences', async () => {
     const id = await household.createTask();
-    await household.advanceTo('2027-01-12');
+    await household.runJobsAt('2027-01-12');
     await household.mutate('updateTask', { id, assigneeIds: [JO.id] });
     expect(household.listAssignments('2027-01-11', '2027-01-12')).toEqual([
       '01-11 Sam',
@@ -91,7 +91,7 @@ describe('edit', () => {
 
   it('keeps the phase when only the ending changes', async () => {
     const id = await household.createTask({ rrule: FORTNIGHTLY });
-    await household.advanceTo('2027-01-18');
+    await household.runJobsAt('2027-01-18');
     await household.mutate('updateTask', { id, rrule: `${FORTNIGHTLY};UNTIL=20270205` });
     expect(household.listDueDates('2027-01-18', '2027-02-17')).toEqual(['2027-01-26']);
   });
@@ -108,14 +108,14 @@ describe('edit', () => {
 
   it('moves an overdue one-off to its new date', async () => {
     const id = await household.createTask({ kind: 'oneoff', rrule: null });
-    await household.advanceTo('2027-03-01');
+    await household.runJobsAt('2027-03-01');
     await household.mutate('updateTask', { id, startDate: '2027-03-02' });
     expect(household.listDueDates('2027-01-01', '2027-12-31')).toEqual(['2027-03-02']);
   });
 
   it('reaches every generated date when it syncs weeks late', async () => {
     const id = await household.createTask();
-    await household.advanceTo('2027-03-01');
+    await household.runJobsAt('2027-03-01');
     await household.mutate('updateTask', { id, assigneeIds: [JO.id] }, { editDate: '2027-01-12' });
     expect(household.listAssignments('2027-03-31')).toEqual(['03-31 Jo']);
   });
@@ -150,14 +150,14 @@ describe('pause', () => {
       pausedFrom: '2027-01-11',
       pausedUntil: '2027-05-31',
     });
-    await household.advanceTo('2027-05-02');
+    await household.runJobsAt('2027-05-02');
     expect(household.listDueDates('2027-01-11', '2027-12-31')).toEqual(['2027-06-01']);
   });
 
   it('resumes in phase without filling the paused dates', async () => {
     const id = await household.createTask({ rrule: FORTNIGHTLY });
     await household.mutate('pauseTask', { id, pausedFrom: '2027-01-11' });
-    await household.advanceTo('2027-03-01');
+    await household.runJobsAt('2027-03-01');
     await household.mutate('resumeTask', { id, resumeDate: '2027-03-01' });
     expect(household.listDueDates('2027-01-11', '2027-03-31')).toEqual([
       '2027-03-09',
@@ -189,7 +189,7 @@ describe('delete', () => {
     const id = await household.createTask();
     await household.mutate('completeOccurrence', household.getOccurrence('2027-01-11'));
     await household.mutate('deleteTask', { id });
-    await household.advanceTo('2027-02-01');
+    await household.runJobsAt('2027-02-01');
     expect(household.listRows('taskOccurrences')).toMatchObject([{ status: 'done' }]);
   });
 });

@@ -111,10 +111,10 @@ describe.each(STORAGE_KINDS)('the limit on failed joins on %s', storageKind => {
 
   it('returns 429 after 20 failures, even for a valid code', async () => {
     const owner = await createOwner(server);
-    const guess = { code: '000000', displayName: 'Alex' };
+    const unknownCodeInput = { code: '000000', displayName: 'Alex' };
     await Promise.allSettled(
       Array.from({ length: 20 }, () =>
-        new TestClient(server.url).sendRequest('POST', '/join', guess),
+        new TestClient(server.url).sendRequest('POST', '/join', unknownCodeInput),
       ),
     );
     await expect(addMember(owner, 'Jo')).rejects.toMatchObject({ status: 429 });

@@ -27,7 +27,7 @@ describe.each(STORAGE_KINDS)('references to a removed person on %s', storageKind
       expect(await owner.listRows('tasks')).toMatchObject([{ title: 'Renamed' }]);
     });
 
-    it('does not hand over a one-off that the person has done', async () => {
+    it('does not transfer a one-off that the person has done', async () => {
       await member.mutate('createTask', buildTaskInput({ assignmentMode: 'each' }));
       const [{ id }] = await member.listRows('taskOccurrences');
       await member.mutate('completeOccurrence', { id });

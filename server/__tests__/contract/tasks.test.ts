@@ -15,7 +15,7 @@ function buildAbsenceInput(personId, overrides = {}) {
   return { id: createId(), personId, from: '2027-01-12', to: '2027-01-14', ...overrides };
 }
 
-async function editTaskInEveryWay(phone, ownerId, memberId) {
+async function executeTaskMutations(phone, ownerId, memberId) {
   const task = buildDailyChoreInput({ assigneeIds: [ownerId, memberId] });
   const { id } = task;
   const findOccurrence = date =>
@@ -47,7 +47,7 @@ async function editTaskInEveryWay(phone, ownerId, memberId) {
   await phone.mutate('updateTask', { id, title: 'Renamed' });
 }
 
-async function editStayInEveryWay(phone) {
+async function executeStayMutations(phone) {
   const [stayId, firstId, secondId] = [createId(), createId(), createId()];
   await phone.mutate('createRegularStay', { id: stayId, name: 'Leo at Nan’s' });
   await phone.mutate('updateRegularStay', { id: stayId, frequency: 'Monthly' });
@@ -83,8 +83,8 @@ describe.each(STORAGE_KINDS)('tasks on %s', storageKind => {
     const { owner, member } = await createTestHousehold(server);
     const phone = await openPhone(member);
     phone.setOnline(false);
-    await editTaskInEveryWay(phone, owner.personId, member.personId);
-    await editStayInEveryWay(phone);
+    await executeTaskMutations(phone, owner.personId, member.personId);
+    await executeStayMutations(phone);
     const offlineRows = await getRowsById(phone);
     phone.setOnline(true);
     await phone.sync();

@@ -67,7 +67,7 @@ async function sendInput(client, { method, path }, input, body = JSON.stringify(
   );
 }
 
-// Deletions run last, so that the other routes meet existing rows.
+// Deletions run last, so that the other routes receive ids of existing rows.
 const ORDERED_ROUTES = [...ROUTES].sort(
   (left, right) => (left.method === 'DELETE') - (right.method === 'DELETE'),
 );

@@ -5,7 +5,7 @@ import { isReminderNotification } from '../../../domain/notifications/notificati
 import { runHouseholdJob } from '../householdJobs';
 
 /** Sets the clock to a Sydney time, and resolves when no job is due or running. */
-export async function advanceTo(server, time, date = '2027-01-11') {
+export async function runJobsAt(server, time, date = '2027-01-11') {
   server.clock.setNow(toInstant(date, time, 'Australia/Sydney'));
   await waitUntil(async () => {
     const now = server.clock.getNow();
@@ -19,11 +19,11 @@ export async function advanceTo(server, time, date = '2027-01-11') {
 }
 
 /** Oldest first. */
-export async function listDelivered(person) {
+export async function listDeliveredReminders(person) {
   const rows = (await person.listRows('notifications')).filter(isReminderNotification);
   return rows.sort((left, right) => left.deliveredAt.localeCompare(right.deliveredAt));
 }
 
 export async function listDeliveryTimes(person) {
-  return (await listDelivered(person)).map(row => `${row.deliveredAt.slice(0, 16)}Z`);
+  return (await listDeliveredReminders(person)).map(row => `${row.deliveredAt.slice(0, 16)}Z`);
 }

@@ -3,10 +3,10 @@ import { getDayOfMonth, getIsoWeekday, toUtcMoment } from '../../../domain/dates
 import { listNextDates } from '../../../domain/recurrence/expandRecurrence';
 import {
   alignStartDate,
-  getRuleMonthDay,
   parseRecurrenceRule,
   type Recurrence,
 } from '../../../domain/recurrence/recurrenceRule';
+import { getRuleMonthDay } from '../../../domain/recurrence/ruleParts';
 import { listNextUnpausedDates, type Pause } from '../../../domain/tasks/schedule';
 import { i18n } from '../../i18n';
 import { formatDateWithYear, formatList, formatWeekday } from '../../i18n/format';

@@ -1,5 +1,5 @@
 import type { Table } from '../../../domain/core/tables';
-import { removeRuleEnd } from '../../../domain/recurrence/recurrenceRule';
+import { removeRuleEnd } from '../../../domain/recurrence/ruleParts';
 import type { Task } from '../../../domain/tasks/rows';
 import { hasUnfinishedPause, type Pause } from '../../../domain/tasks/schedule';
 import { describeRecurrence } from '../../components';

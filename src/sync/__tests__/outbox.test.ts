@@ -12,18 +12,26 @@ beforeEach(async () => {
   phone = await openPhone(owner);
 });
 
-function dropMessage() {
+function throwNetworkError() {
   throw new Error('the network dropped the message');
 }
 
-it('sends an edit after a restart when the API received nothing before it', async () => {
-  phone.onRequest = dropMessage;
-  await phone.mutate('createTask', buildTaskInput());
-  await phone.restart();
-  phone.onRequest = null;
-  await phone.sync();
-  expect(await owner.listRows('tasks')).toHaveLength(1);
-  expect([...phone.storage.values.keys()].filter(key => key.includes('/outbox/'))).toEqual([]);
+describe('an edit that the API did not receive before a restart', () => {
+  beforeEach(async () => {
+    phone.onRequest = throwNetworkError;
+    await phone.mutate('createTask', buildTaskInput());
+    await phone.restart();
+    phone.onRequest = null;
+    await phone.sync();
+  });
+
+  it('is sent after the restart', async () => {
+    expect(await owner.listRows('tasks')).toHaveLength(1);
+  });
+
+  it('is then removed from storage', () => {
+    expect([...phone.storage.values.keys()].filter(key => key.includes('/outbox/'))).toEqual([]);
+  });
 });
 
 describe('five offline edits, sent with the first request delayed by 2 s', () => {
@@ -70,7 +78,7 @@ it('creates one row when the response is lost and the request is retried', async
   phone.onResponse = ({ method }) => {
     if (method === 'post') {
       phone.onResponse = null;
-      dropMessage();
+      throwNetworkError();
     }
   };
   await phone.mutate('createTask', buildTaskInput());

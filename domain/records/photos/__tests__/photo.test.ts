@@ -9,7 +9,7 @@ import {
 import { RECEIPT_PHOTO } from '../../../../dev/harness/records';
 import { parsePhoto } from '../photo';
 
-function cleanPhoto(bytes) {
+function removeMetadata(bytes) {
   return Buffer.from(parsePhoto(bytes).content);
 }
 
@@ -36,11 +36,11 @@ it('reduces Exif data with a location to its orientation', () => {
     '457869660000' + '4d4d002a00000008' + '0001' + '011200030000000100060000' + '00000000',
     'hex',
   );
-  expect(cleanPhoto(GEOTAGGED_PHOTO)).toEqual(addJpegSegment(0xe1, orientationOnlyExif));
+  expect(removeMetadata(GEOTAGGED_PHOTO)).toEqual(addJpegSegment(0xe1, orientationOnlyExif));
 });
 
 it('leaves its own output unchanged', () => {
-  expect(cleanPhoto(cleanPhoto(GEOTAGGED_PHOTO))).toEqual(cleanPhoto(GEOTAGGED_PHOTO));
+  expect(removeMetadata(removeMetadata(GEOTAGGED_PHOTO))).toEqual(removeMetadata(GEOTAGGED_PHOTO));
 });
 
 it.each([
@@ -50,11 +50,11 @@ it.each([
   ['malformed Exif', addJpegSegment(0xe1, Buffer.from(`Exif\0\0${GPS_AREA_TEXT}`))],
   ['an appended image', Buffer.concat([RECEIPT_PHOTO, GEOTAGGED_PHOTO])],
 ])('removes %s from a JPEG', (_description, bytes) => {
-  expect(cleanPhoto(bytes)).toEqual(RECEIPT_PHOTO);
+  expect(removeMetadata(bytes)).toEqual(RECEIPT_PHOTO);
 });
 
 it.each(['eXIf', 'iTXt', 'tEXt', 'zTXt'])('removes the %s chunk from a PNG', type => {
-  expect(cleanPhoto(addPngChunk(type))).toEqual(PNG_PHOTO);
+  expect(removeMetadata(addPngChunk(type))).toEqual(PNG_PHOTO);
 });
 
 it.each([

@@ -1,6 +1,6 @@
 import { JO, MIA, SAM } from '../../../dev/storybook/fixtures';
 import { createId } from '../../core/ids';
-import { handOverTasks } from '../handOverTasks';
+import { transferTasks } from '../transferTasks';
 import { MemoryHousehold } from './MemoryHousehold';
 
 let household;
@@ -9,8 +9,8 @@ beforeEach(() => {
   household = new MemoryHousehold();
 });
 
-function handOverToMia() {
-  return handOverTasks(household.store, household, { personId: JO.id, successorId: MIA.id });
+function transferTasksToMia() {
+  return transferTasks(household.store, household, { personId: JO.id, successorId: MIA.id });
 }
 
 function createAbsence(person, coverPerson) {
@@ -22,13 +22,13 @@ function createAbsence(person, coverPerson) {
   });
 }
 
-it('passes on overdue and future occurrences, and leaves completions', async () => {
+it('transfers overdue and future occurrences, and leaves completions', async () => {
   await household.createTask({ assigneeIds: [JO.id] });
   await household.mutate('completeOccurrence', household.getOccurrence('2027-01-11'), {
     person: JO,
   });
-  await household.advanceTo('2027-01-13');
-  await handOverToMia();
+  await household.runJobsAt('2027-01-13');
+  await transferTasksToMia();
   expect(household.listAssignments('2027-01-11', '2027-01-13')).toEqual([
     '01-11 Jo',
     '01-12 Mia',
@@ -38,26 +38,26 @@ it('passes on overdue and future occurrences, and leaves completions', async () 
 
 it('lists a successor who already shares the task once', async () => {
   await household.createTask({ assigneeIds: [JO.id, MIA.id], assignmentMode: 'each' });
-  await handOverToMia();
+  await transferTasksToMia();
   expect(household.listAssignments('2027-01-11')).toEqual(['01-11 Mia']);
 });
 
-it.each(['2027-01-11', '2027-03-01'])('passes on the cover duty of %s', async date => {
+it.each(['2027-01-11', '2027-03-01'])('transfers the cover assignment of %s', async date => {
   await household.createTask();
   await createAbsence(SAM, JO);
-  await handOverToMia();
-  await household.advanceTo(date);
+  await transferTasksToMia();
+  await household.runJobsAt(date);
   expect(household.getOccurrence(date)).toMatchObject({ assigneeId: MIA.id, coverForId: SAM.id });
 });
 
 it('does not make the successor their own cover', async () => {
   await createAbsence(MIA, JO);
-  await handOverToMia();
+  await transferTasksToMia();
   expect(household.listRows('absences')).toMatchObject([{ defaultCoverPersonId: null }]);
 });
 
 it("deletes the person's unfinished absence", async () => {
   await createAbsence(JO, SAM);
-  await handOverToMia();
+  await transferTasksToMia();
   expect(household.listRows('absences')).toEqual([]);
 });

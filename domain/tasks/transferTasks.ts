@@ -8,12 +8,12 @@ import { saveRows } from './saveRows';
 import { saveSeries } from './saveSeries';
 import { loadVersions } from './series';
 
-interface Handover {
+interface TaskTransfer {
   personId: string;
   successorId: string;
 }
 
-function replaceCoverPerson(absence: Absence, { personId, successorId }: Handover): Absence {
+function replaceCoverPerson(absence: Absence, { personId, successorId }: TaskTransfer): Absence {
   // Nobody covers their own absence, so those occurrences need cover again.
   const coverPersonId = successorId === absence.personId ? null : successorId;
   return {
@@ -29,15 +29,19 @@ function replaceCoverPerson(absence: Absence, { personId, successorId }: Handove
   };
 }
 
-function replaceAssignee(version: Task, { personId, successorId }: Handover): Task {
+function replaceAssignee(version: Task, { personId, successorId }: TaskTransfer): Task {
   const assigneeIds = version.assigneeIds.map(id => (id === personId ? successorId : id));
   return { ...version, assigneeIds: [...new Set(assigneeIds)] };
 }
 
-async function handOverAbsences(store: Store, handover: Handover, today: string): Promise<void> {
-  await deleteMatchingRows(store, 'absences', { personId: handover.personId, to: { gte: today } });
+async function transferAbsenceCover(
+  store: Store,
+  transfer: TaskTransfer,
+  today: string,
+): Promise<void> {
+  await deleteMatchingRows(store, 'absences', { personId: transfer.personId, to: { gte: today } });
   const absences = await store.listRows('absences');
-  const nextAbsences = absences.map(absence => replaceCoverPerson(absence, handover));
+  const nextAbsences = absences.map(absence => replaceCoverPerson(absence, transfer));
   await saveRows(store, 'absences', absences, nextAbsences);
 }
 
@@ -51,34 +55,34 @@ async function isFinishedBy(store: Store, task: Task, personId: string): Promise
   return occurrence !== null && occurrence.status !== 'pending' && !occurrence.isSkippedByAbsence;
 }
 
-async function handOverEditRights(
+async function transferEditRights(
   store: Store,
-  { personId, successorId }: Handover,
+  { personId, successorId }: TaskTransfer,
 ): Promise<void> {
   for (const { id } of await store.listRows('tasks', { createdBy: personId, deletedOn: null })) {
     await store.updateRow('tasks', id, { createdBy: successorId });
   }
 }
 
-async function handOverSeries(store: Store, handover: Handover, today: string): Promise<void> {
+async function transferSeries(store: Store, transfer: TaskTransfer, today: string): Promise<void> {
   const tasks = await store.listRows('tasks', { deletedOn: null });
   const seriesIds = new Set<string>();
-  for (const task of tasks.filter(({ assigneeIds }) => assigneeIds.includes(handover.personId))) {
-    if (!(await isFinishedBy(store, task, handover.personId))) {
+  for (const task of tasks.filter(({ assigneeIds }) => assigneeIds.includes(transfer.personId))) {
+    if (!(await isFinishedBy(store, task, transfer.personId))) {
       seriesIds.add(task.seriesId);
     }
   }
   for (const seriesId of seriesIds) {
     const versions = await loadVersions(store, seriesId);
-    const nextVersions = versions.map(version => replaceAssignee(version, handover));
+    const nextVersions = versions.map(version => replaceAssignee(version, transfer));
     await saveSeries(store, { versions }, nextVersions, today);
   }
 }
 
-/** Moves what no schedule does: overdue occurrences, reassigned ones and cover duties. */
-async function handOverOccurrences(
+/** Transfers the occurrences that `transferSeries` does not: overdue, reassigned and covered ones. */
+async function transferOccurrences(
   store: Store,
-  { personId, successorId }: Handover,
+  { personId, successorId }: TaskTransfer,
 ): Promise<void> {
   const absences = await store.listRows('absences');
   const openRows = await store.listRows('taskOccurrences', {
@@ -96,17 +100,17 @@ async function handOverOccurrences(
 }
 
 /**
- * Passes a departing person's tasks, open occurrences, cover duties and edit rights to
- * `successorId`, and deletes their unfinished absences. Completions keep their name.
- * `store` must reach every row.
+ * Transfers the tasks, open occurrences, cover assignments and edit rights of `personId` to
+ * `successorId`, and deletes their unfinished absences. Completions keep their `doneBy`.
+ * `store` must have access to every row.
  */
-export async function handOverTasks(
+export async function transferTasks(
   store: Store,
   { today }: Pick<MutationContext, 'today'>,
-  handover: Handover,
+  transfer: TaskTransfer,
 ): Promise<void> {
-  await handOverAbsences(store, handover, today);
-  await handOverSeries(store, handover, today);
-  await handOverOccurrences(store, handover);
-  await handOverEditRights(store, handover);
+  await transferAbsenceCover(store, transfer, today);
+  await transferSeries(store, transfer, today);
+  await transferOccurrences(store, transfer);
+  await transferEditRights(store, transfer);
 }
