@@ -13,7 +13,7 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-async function listScheduled(phone) {
+async function listScheduledReminders(phone) {
   return (await getDeviceState(phone)).scheduledReminders;
 }
 
@@ -32,7 +32,9 @@ test('acceptance 9: a reminder due at 23:00 is delivered at 07:00', async ({
     'createTask',
     buildTaskInput({ reminderTime: '23:00', assigneeIds: [member.personId] }),
   );
-  await expect.poll(() => listScheduled(phone)).toMatchObject([{ at: '2027-01-11T20:00:00.000Z' }]);
+  await expect
+    .poll(() => listScheduledReminders(phone))
+    .toMatchObject([{ at: '2027-01-11T20:00:00.000Z' }]);
 
   await setClocks(server, phone, '2027-01-11T12:00:00Z');
   await tapButton(phone, 'Inbox');
@@ -57,7 +59,7 @@ test('a first task created offline asks for permission and is scheduled', async 
   expect((await getDeviceState(phone)).pushPermission).toBe('undetermined');
   await tapButton(phone, 'Save task');
   await expect
-    .poll(async () => (await listScheduled(phone))[0])
+    .poll(async () => (await listScheduledReminders(phone))[0])
     .toMatchObject({ title: 'Check the gas', at: '2027-01-11T07:30:00.000Z' });
 });
 
@@ -69,14 +71,16 @@ test('new quiet hours move a scheduled reminder', async ({ server, openPhone }) 
   await tapButton(phone, 'Reminder settings');
   await pickDateOrTime(phone, 'Quiet from', '20:30');
   await pickDateOrTime(phone, 'Quiet until', '06:00');
-  await expect.poll(() => listScheduled(phone)).toMatchObject([{ at: '2027-01-11T19:00:00.000Z' }]);
+  await expect
+    .poll(() => listScheduledReminders(phone))
+    .toMatchObject([{ at: '2027-01-11T19:00:00.000Z' }]);
 });
 
 test('a tap that launches the app opens the source', async ({ server, openPhone }) => {
   const owner = await createOwner(server);
   await addRecord(owner, { area: 'records', title: 'Car insurance', renewalDate: '2027-01-19' });
   const phone = await openPhone(owner);
-  await expect.poll(() => listScheduled(phone)).toHaveLength(1);
+  await expect.poll(() => listScheduledReminders(phone)).toHaveLength(1);
   await phone.addInitScript(() => {
     const device = JSON.parse(sessionStorage.getItem('device'));
     device.state.tappedReminder = device.state.scheduledReminders[0];

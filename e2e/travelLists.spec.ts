@@ -21,7 +21,7 @@ async function openPackStage(server, openPhone) {
   return phone;
 }
 
-async function moveOn(phone) {
+async function tapMovingOn(phone) {
   await tapButton(phone, 'Moving on');
   await tapDialogButton(phone, 'Clear ticks');
 }
@@ -95,7 +95,7 @@ test('"Moving on" clears the check without a trip and keeps its last tick time',
   await chooseOption(phone, 'Travel');
   await openTab(phone, 'Checks');
   await tickItem(phone, 'Coupling locked on and pinned');
-  await moveOn(phone);
+  await tapMovingOn(phone);
   await expect(getCheckbox(phone, 'Coupling locked on and pinned')).not.toBeChecked();
   await expect(phone.getByText(/Last ticked today at 9:0\d am/)).toBeVisible();
 });
@@ -111,7 +111,7 @@ test('"Moving on" from a trip\'s pre-departure check clears its Pack Down ticks'
   await openTrip(phone);
   await tickItem(phone, 'Return the keys');
   await tapButton(phone, 'Pre-departure check');
-  await moveOn(phone);
+  await tapMovingOn(phone);
   await tapButton(phone, 'Back');
   await expect(getCheckbox(phone, 'Return the keys')).not.toBeChecked();
 });

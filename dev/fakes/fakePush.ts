@@ -33,7 +33,7 @@ export function createFakePush(device: StoreApi<DeviceState>): Push {
       return device.getState().pushPermission;
     },
     getToken: async () => null,
-    canRingOnTime: async () => device.getState().areExactAlarmsAllowed,
+    canScheduleExactReminders: async () => device.getState().areExactAlarmsAllowed,
     openAlarmSettings: async () => device.setState({ areExactAlarmsAllowed: true }),
     scheduleReminder: async reminder =>
       device.setState(state => ({

@@ -1,6 +1,6 @@
 import { createForbiddenError } from '../core/errors';
 import type { Actor } from '../core/mutation';
-import type { Tables } from '../core/tables';
+import type { Table, Tables } from '../core/tables';
 import { getSubscriptionStatus } from '../subscription/status';
 import type { Household, Person } from './rows';
 
@@ -11,6 +11,10 @@ export function isAppUser(person: Person): boolean {
 
 export function isAloneInHousehold(persons: readonly Person[]): boolean {
   return persons.filter(isAppUser).length === 1;
+}
+
+export function getPersonName(persons: Table<'persons'>, personId: string): string {
+  return persons.get(personId)?.displayName ?? '';
 }
 
 export function getPersonTimezone(person: Person, household: Household): string {

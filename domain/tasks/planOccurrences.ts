@@ -3,7 +3,7 @@ import type { Absence } from '../absences/rows';
 import { deriveId } from '../core/ids';
 import { groupBy } from '../core/lists';
 import type { Task, TaskOccurrence } from './rows';
-import { getTaskRecurrence, listDueDates, listTurnOrder, type DateRange } from './schedule';
+import { getTaskRecurrence, listDueDates, listRotationOrder, type DateRange } from './schedule';
 
 export function deriveOccurrenceId(seriesId: string, dueDate: string, assigneeId: string): string {
   return deriveId('occurrence', seriesId, dueDate, assigneeId);
@@ -35,7 +35,7 @@ export function buildOccurrence(task: Task, dueDate: string, assigneeId: string)
 
 function listAssigneeIds(version: Task, dueDate: string): string[] {
   return version.assignmentMode === 'rotation'
-    ? listTurnOrder(version.assigneeIds, getTaskRecurrence(version), dueDate).slice(0, 1)
+    ? listRotationOrder(version.assigneeIds, getTaskRecurrence(version), dueDate).slice(0, 1)
     : version.assigneeIds;
 }
 

@@ -81,7 +81,7 @@ export function findNextDueDate(version: Task, fromDate: string): string | null 
 }
 
 /** Orders `assigneeIds` by turn, starting with the person whose turn falls on `dueDate`. */
-export function listTurnOrder(
+export function listRotationOrder(
   assigneeIds: readonly string[],
   recurrence: Recurrence,
   dueDate: string,

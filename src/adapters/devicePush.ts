@@ -35,7 +35,8 @@ export const devicePush: Push = {
   },
   // Local notifications involve neither APNs nor FCM, which issue the tokens.
   getToken: () => Promise.resolve(null),
-  canRingOnTime: async () => Platform.OS !== 'android' || (await canScheduleExactAlarms()),
+  canScheduleExactReminders: async () =>
+    Platform.OS !== 'android' || (await canScheduleExactAlarms()),
   openAlarmSettings: () => openSettings('alarms'),
   scheduleReminder: reminder =>
     NativeReminders.scheduleReminder(

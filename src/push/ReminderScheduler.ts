@@ -23,7 +23,7 @@ type SchedulerServices = Pick<Services, 'clock' | 'keyValueStorage' | 'push'>;
 export interface ReminderState {
   /** `null` until the first refresh. */
   permission: PushPermission | null;
-  canRingOnTime: boolean;
+  canScheduleExactReminders: boolean;
   hasUpcomingReminders: boolean;
   hasSchedulingFailed: boolean;
   /** Calculated on the phone, so that the Inbox fills without a connection. */
@@ -34,7 +34,7 @@ export interface ReminderState {
 export class ReminderScheduler {
   readonly store = createStore<ReminderState>(() => ({
     permission: null,
-    canRingOnTime: true,
+    canScheduleExactReminders: true,
     hasUpcomingReminders: false,
     hasSchedulingFailed: false,
     dueNotifications: [],
@@ -97,9 +97,9 @@ export class ReminderScheduler {
 
   private async updateSchedule(): Promise<void> {
     const { clock, push } = this.services;
-    const [permission, canRingOnTime] = await Promise.all([
+    const [permission, canScheduleExactReminders] = await Promise.all([
       push.getPermission(),
-      push.canRingOnTime(),
+      push.canScheduleExactReminders(),
     ]);
     const { tables, actor } = this.database.getVisibleData();
     this.plannedTables = tables;
@@ -113,7 +113,7 @@ export class ReminderScheduler {
     this.nextDeliveryTime = nextReminder ? Date.parse(nextReminder.deliverAt) : Infinity;
     this.updateState({
       permission,
-      canRingOnTime,
+      canScheduleExactReminders,
       hasUpcomingReminders: nextReminder !== undefined,
       dueNotifications: this.applyReadState(plan.due.map(buildReminderNotification)),
     });

@@ -21,7 +21,7 @@ export interface Push {
   /** Resolves with the phone's address at a remote push service, or null if it uses none. */
   getToken: () => Promise<string | null>;
   /** False while Android may delay reminders because "Alarms & reminders" is off for the app. */
-  canRingOnTime: () => Promise<boolean>;
+  canScheduleExactReminders: () => Promise<boolean>;
   openAlarmSettings: () => Promise<void>;
   /** Replaces a scheduled reminder that has the same `reminderId`. */
   scheduleReminder: (reminder: PushReminder) => Promise<void>;

@@ -6,6 +6,7 @@ import { createThemedStyles, minHeight, radius, spacing } from '../../theme';
 import { FieldError } from '../forms/FieldError';
 import { Text } from '../ui/Text';
 import { FlatTouchable } from '../ui/Touchable';
+import { formatIsoWeekday } from './describeRecurrence';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -28,7 +29,7 @@ export function WeekdayPicker({ weekdays, error, onChange }: WeekdayPickerProps)
       <FlatTouchable
         key={weekday}
         role="checkbox"
-        aria-label={moment.weekdays(weekday % 7)}
+        aria-label={formatIsoWeekday(weekday)}
         aria-checked={isSelected}
         onPress={() => onChange(isSelected ? otherWeekdays : [...otherWeekdays, weekday])}
         style={[styles.day, !fitsOneRow && styles.wrappedDay, isSelected && styles.selectedDay]}

@@ -15,7 +15,7 @@ const PREVIEW_DATE_COUNT = 3;
 
 const t = i18n.getFixedT(null, 'recurrence');
 
-function formatIsoWeekday(isoWeekday: number): string {
+export function formatIsoWeekday(isoWeekday: number): string {
   return moment.weekdays(isoWeekday % 7);
 }
 

@@ -11,7 +11,7 @@ interface DatedAmount {
   amountCents: number;
 }
 
-export function sortLatestFirst<Item extends DatedAmount>(items: readonly Item[]): Item[] {
+export function sortByDateDescending<Item extends DatedAmount>(items: readonly Item[]): Item[] {
   return [...items].sort(
     (left, right) =>
       compareStrings(right.date, left.date) ||
@@ -26,19 +26,21 @@ export function buildDaySections(
   today: string,
   getCents = (transaction: Transaction): number => transaction.amountCents,
 ): CardSection<Transaction>[] {
-  return [...groupBy(sortLatestFirst(transactions), item => item.date)].map(([date, items]) => ({
-    key: date,
-    title: formatDay(date, today),
-    detail: formatAmount(sumCents(items.map(getCents))),
-    items,
-  }));
+  return [...groupBy(sortByDateDescending(transactions), item => item.date)].map(
+    ([date, items]) => ({
+      key: date,
+      title: formatDay(date, today),
+      detail: formatAmount(sumCents(items.map(getCents))),
+      items,
+    }),
+  );
 }
 
 /** One section a month, latest first. */
 export function buildMonthSections<Item extends DatedAmount>(
   allItems: readonly Item[],
 ): CardSection<Item>[] {
-  return [...groupBy(sortLatestFirst(allItems), item => getMonthStart(item.date))].map(
+  return [...groupBy(sortByDateDescending(allItems), item => getMonthStart(item.date))].map(
     ([date, items]) => ({ key: date, title: formatMonth(date), items }),
   );
 }

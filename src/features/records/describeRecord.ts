@@ -1,3 +1,4 @@
+import { getPersonName } from '../../../domain/crew/persons';
 import { countDaysBetween } from '../../../domain/dates/calendarDates';
 import { getLocalDate } from '../../../domain/dates/zonedTime';
 import { getKnownCategory, getRecordKind } from '../../../domain/records/categories';
@@ -13,7 +14,7 @@ import {
   formatTime,
   joinDetails,
 } from '../../i18n/format';
-import { canViewerEdit, getPersonName, listRecipients, type Viewer } from './viewer';
+import { canViewerEdit, listRecipients, type Viewer } from './viewer';
 
 const MAX_EXCERPT_LENGTH = 40;
 const MAX_LAPSED_DAY_COUNT = 60;
@@ -36,14 +37,14 @@ function isShared(audience: Audience, viewer: Viewer): boolean {
 
 /** The name of the person who edits and shares `record`. */
 export function getEditorName({ ownerId }: RecordRow, viewer: Viewer): string {
-  return getPersonName(viewer, viewer.persons.get(ownerId)?.carerId ?? ownerId);
+  return getPersonName(viewer.persons, viewer.persons.get(ownerId)?.carerId ?? ownerId);
 }
 
 /** Returns null for a record about the viewer. */
 export function describeSubject({ subjectId }: RecordRow, viewer: Viewer): string | null {
   return subjectId === viewer.personId
     ? null
-    : t('detail.forPerson', { name: getPersonName(viewer, subjectId) });
+    : t('detail.forPerson', { name: getPersonName(viewer.persons, subjectId) });
 }
 
 /** Whose record it is. Returns null for the viewer's own. */
@@ -51,7 +52,7 @@ export function describeOwnership(record: RecordRow, viewer: Viewer): string | n
   const isManaged = viewer.persons.get(record.ownerId)?.role === 'managed';
   return isManaged || record.ownerId === viewer.personId
     ? describeSubject(record, viewer)
-    : t('detail.fromPerson', { name: getPersonName(viewer, record.ownerId) });
+    : t('detail.fromPerson', { name: getPersonName(viewer.persons, record.ownerId) });
 }
 
 /** Returns null for the category `other`, which says nothing about a record. */
@@ -139,7 +140,7 @@ export function buildCopyText(record: RecordRow, viewer: Viewer): string {
   const { title, area, subjectId, renewalDate, body } = record;
   const heading = [
     title,
-    area === 'health' && t('detail.forPerson', { name: getPersonName(viewer, subjectId) }),
+    area === 'health' && t('detail.forPerson', { name: getPersonName(viewer.persons, subjectId) }),
     ...listRecordFields(record).map(field => t('copy.line', field)),
     renewalDate &&
       t('copy.line', { label: t('fields.renewalDate'), value: formatDateWithYear(renewalDate) }),

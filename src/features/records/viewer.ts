@@ -29,10 +29,6 @@ export function listPersonsInCare(viewer: Viewer): Person[] {
   return listPersons(viewer).filter(person => person.carerId === viewer.personId);
 }
 
-export function getPersonName({ persons }: Viewer, personId: string): string {
-  return persons.get(personId)?.displayName ?? '';
-}
-
 export function canViewerEdit(viewer: Viewer, record: RecordRow): boolean {
   return canEditRecord(record, viewer.personId, viewer.persons.get(record.ownerId));
 }

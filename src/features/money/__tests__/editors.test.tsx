@@ -28,7 +28,7 @@ function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
 }
 
-async function expectRefusal(expectedMessage) {
+async function expectValidationError(expectedMessage) {
   pressControl('button', /^Save/);
   expect(await screen.findByText(expectedMessage)).toBeTruthy();
   expect(onSubmit).not.toHaveBeenCalled();
@@ -44,7 +44,7 @@ it.each([
 ])('names the cause and saves nothing for the amount %j', async (text, expectedMessage) => {
   renderEditor(transactionEditor);
   enterText('Amount', text);
-  await expectRefusal(expectedMessage);
+  await expectValidationError(expectedMessage);
 });
 
 describe('$100 split among three', () => {
@@ -81,7 +81,7 @@ describe('$100 split among three', () => {
 it('refuses a cost that only its payer shares', async () => {
   renderEditor(transactionEditor, NewSharedCost);
   enterText('Amount', '100');
-  await expectRefusal('Choose someone besides the person who paid.');
+  await expectValidationError('Choose someone besides the person who paid.');
 });
 
 it.each([
@@ -90,23 +90,23 @@ it.each([
 ])('refuses the exact share %j', async (text, expectedMessage) => {
   renderEditor(transactionEditor, ExactShares);
   enterText('Sam’s share', text);
-  await expectRefusal(expectedMessage);
+  await expectValidationError(expectedMessage);
 });
 
 it('refuses a withdrawal of more than is saved', async () => {
   renderEditor(paymentEditor, NewWithdrawal);
   enterText('Amount', '2,150.01');
-  await expectRefusal('That’s more than has been saved.');
+  await expectValidationError('That’s more than has been saved.');
 });
 
 it('refuses a budget without a category', async () => {
   renderEditor(budgetEditor);
-  await expectRefusal('Add at least one category.');
+  await expectValidationError('Add at least one category.');
 });
 
 it('refuses a budget that repeats a category', async () => {
   renderEditor(budgetEditor, Existing);
   pressControl('button', 'Rename Fuel');
   enterText('Category name', ' bills');
-  await expectRefusal('This budget already has that category.');
+  await expectValidationError('This budget already has that category.');
 });

@@ -7,7 +7,7 @@ import { Avatar, Card, Row, RowGroup, Section, Text } from '../../../components'
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatAmount } from '../../../i18n/format';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
-import { describeDebt } from '../moneyText';
+import { describeDebt } from '../describeMoney';
 import { AmountFigure } from './AmountFigure';
 
 interface BalancesProps {

@@ -16,7 +16,7 @@ import {
   type Action,
 } from '../../../components';
 import { spacing } from '../../../theme';
-import { formatPartOfTotal } from '../moneyText';
+import { formatPartOfTotal } from '../describeMoney';
 import { GoalProgress } from './GoalProgress';
 
 interface GoalsTabProps {

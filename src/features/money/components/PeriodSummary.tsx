@@ -10,7 +10,7 @@ import type { Budget } from '../../../../domain/money/rows';
 import { Badge, Button, Card, IconButton, ProgressBar, SplitLine, Text } from '../../../components';
 import { formatAmount } from '../../../i18n/format';
 import { spacing } from '../../../theme';
-import { formatPeriod } from '../moneyText';
+import { formatPeriod } from '../describeMoney';
 import { AmountFigure } from './AmountFigure';
 
 interface PeriodSummaryProps {

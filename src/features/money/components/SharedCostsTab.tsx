@@ -11,7 +11,7 @@ import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatAmount, formatDay, joinDetails } from '../../../i18n/format';
 import { getCategoryIcon } from '../categories';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
-import { describePayer, describeRepayment } from '../moneyText';
+import { describePayer, describeRepayment } from '../describeMoney';
 import { buildMonthSections } from '../sections';
 import { Balances } from './Balances';
 

@@ -5,7 +5,7 @@ import { Rect, Svg } from 'react-native-svg';
 import type { CategoryTotal } from '../../../../domain/money/periodTotals';
 import { Card, EditButton, FlatTouchable, SplitLine, Text } from '../../../components';
 import { minHeight, spacing, useTheme } from '../../../theme';
-import { describeCategoryTotal } from '../moneyText';
+import { describeCategoryTotal } from '../describeMoney';
 
 const BAR_HEIGHT = 10;
 // Keeps a small amount visible, with its ends still round.

@@ -2,6 +2,7 @@ import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getPersonName } from '../../../../domain/crew/persons';
 import { getSpentCents, type CategoryTotal } from '../../../../domain/money/periodTotals';
 import { isSharedCost } from '../../../../domain/money/permissions';
 import { DEFAULT_CATEGORY, type Budget, type Transaction } from '../../../../domain/money/rows';
@@ -9,7 +10,6 @@ import { CardList, EmptyState, Row } from '../../../components';
 import { formatAmount, joinDetails } from '../../../i18n/format';
 import { getCategoryIcon } from '../categories';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
-import { getPersonName } from '../moneyText';
 import { buildDaySections } from '../sections';
 
 interface SpendingListProps {
@@ -55,7 +55,7 @@ export function SpendingList({
         title={note || category}
         subtitle={joinDetails(
           note && category,
-          budget.scope === 'household' && getPersonName(paidBy, viewer),
+          budget.scope === 'household' && getPersonName(viewer.persons, paidBy),
         )}
         badges={
           isSharedCost(transaction) ? [{ label: t('transaction.shared'), icon: faUserGroup }] : []

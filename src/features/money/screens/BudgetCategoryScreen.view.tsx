@@ -7,7 +7,7 @@ import { CategoryBar } from '../components/SpendingChart';
 import { SpendingList } from '../components/SpendingList';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
 import { usePeriodTotals, type SpendingRows } from '../hooks/usePeriodTotals';
-import { formatPeriod } from '../moneyText';
+import { formatPeriod } from '../describeMoney';
 
 interface BudgetCategoryViewProps {
   budget: Budget;

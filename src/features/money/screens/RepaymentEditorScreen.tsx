@@ -4,7 +4,7 @@ import { createId } from '../../../../domain/core/ids';
 import type { ScreenProps } from '../../../navigation/types';
 import { useInitialRow, useMutate } from '../../../sync/hooks';
 import { useMoneyViewer } from '../hooks/useMoneyViewer';
-import { describeRepayment } from '../moneyText';
+import { describeRepayment } from '../describeMoney';
 import { PaymentEditorView, type PaymentValues } from './PaymentEditor.view';
 
 export function RepaymentEditorScreen({

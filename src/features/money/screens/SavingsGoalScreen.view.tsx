@@ -5,6 +5,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getPersonName } from '../../../../domain/crew/persons';
 import {
   calculateWeeklyCents,
   getSignedCents,
@@ -28,8 +29,7 @@ import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatAmount, formatDay, joinDetails } from '../../../i18n/format';
 import { GoalProgress } from '../components/GoalProgress';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
-import { getPersonName } from '../moneyText';
-import { sortLatestFirst } from '../sections';
+import { sortByDateDescending } from '../sections';
 import { AmountFigure } from '../components/AmountFigure';
 
 interface SavingsGoalViewProps {
@@ -90,7 +90,7 @@ export function SavingsGoalView({
         title={note || t(isWithdrawal ? 'withdrawal.rowTitle' : 'contribution.rowTitle')}
         subtitle={joinDetails(
           formatDay(date, viewer.today),
-          goal.scope === 'household' && getPersonName(createdBy, viewer),
+          goal.scope === 'household' && getPersonName(viewer.persons, createdBy),
         )}
         value={formatAmount(getSignedCents(contribution))}
         onPress={isEditable ? () => onOpenContribution(contribution) : undefined}
@@ -111,7 +111,7 @@ export function SavingsGoalView({
     >
       <CardList
         sections={[
-          { key: 'history', title: t('goals.history'), items: sortLatestFirst(contributions) },
+          { key: 'history', title: t('goals.history'), items: sortByDateDescending(contributions) },
         ]}
         getItemKey={contribution => contribution.id}
         renderItem={renderContribution}

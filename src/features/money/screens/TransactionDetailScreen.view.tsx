@@ -4,6 +4,7 @@ import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getPersonName } from '../../../../domain/crew/persons';
 import { isSharedCost } from '../../../../domain/money/permissions';
 import type { Transaction } from '../../../../domain/money/rows';
 import {
@@ -21,7 +22,6 @@ import { formatLongDate } from '../../../i18n/format';
 import { getCategoryIcon } from '../categories';
 import { ShareList } from '../components/ShareList';
 import type { MoneyViewer } from '../hooks/useMoneyViewer';
-import { getPersonName } from '../moneyText';
 import { AmountFigure } from '../components/AmountFigure';
 
 interface TransactionDetailViewProps {
@@ -53,7 +53,7 @@ export function TransactionDetailView({
           <Row
             icon={faUser}
             title={t('transaction.paidBy')}
-            subtitle={getPersonName(paidBy, viewer)}
+            subtitle={getPersonName(viewer.persons, paidBy)}
           />
           <Row
             icon={faCalendarDay}

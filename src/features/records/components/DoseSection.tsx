@@ -3,6 +3,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getPersonName } from '../../../../domain/crew/persons';
 import { getLocalDate } from '../../../../domain/dates/zonedTime';
 import { listScheduledDoses, type ScheduledDose } from '../../../../domain/records/doseSchedule';
 import type { MedicationDose, RecordRow } from '../../../../domain/records/rows';
@@ -15,7 +16,7 @@ import {
   joinDetails,
 } from '../../../i18n/format';
 import { minHeight, spacing } from '../../../theme';
-import { getPersonName, type Viewer } from '../viewer';
+import type { Viewer } from '../viewer';
 
 export interface DoseListeners {
   onToggleDose: (dose: ScheduledDose) => void;
@@ -51,7 +52,7 @@ export function DoseSection({
     const status = loggedDose
       ? joinDetails(
           t('doses.takenAt', { time: formatInstantTime(loggedDose.takenAt, timezone) }),
-          getPersonName(viewer, loggedDose.loggedBy),
+          getPersonName(viewer.persons, loggedDose.loggedBy),
         )
       : t('doses.notTaken');
     return (

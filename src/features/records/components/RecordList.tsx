@@ -2,11 +2,12 @@ import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSearchPredicate } from '../../../../domain/core/search';
+import { getPersonName } from '../../../../domain/crew/persons';
 import type { Category, RecordKind } from '../../../../domain/records/categories';
 import type { MedicationDose, RecordRow } from '../../../../domain/records/rows';
 import { CardList, EmptyState, SearchField, type CardSection } from '../../../components';
 import { describeCategory } from '../describeRecord';
-import { getPersonName, type Viewer } from '../viewer';
+import type { Viewer } from '../viewer';
 import { RecordListItem } from './RecordListItem';
 
 /** The props of a view that lists the records of one area. */
@@ -39,7 +40,7 @@ function filterSections(
       [
         record.title,
         describeCategory(record),
-        getPersonName(viewer, record.subjectId),
+        getPersonName(viewer.persons, record.subjectId),
         record.dose,
         record.relationship,
         record.phoneNumber.replace(/\D/g, ''),

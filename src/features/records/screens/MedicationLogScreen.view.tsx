@@ -3,12 +3,13 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '../../../../domain/core/lists';
+import { getPersonName } from '../../../../domain/crew/persons';
 import type { MedicationDose, RecordRow } from '../../../../domain/records/rows';
 import { CardList, EmptyState, IconButton, Row, Screen, Text } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatDay, formatInstantTime, formatTime, joinDetails } from '../../../i18n/format';
 import { describeSubject } from '../describeRecord';
-import { canViewerEdit, getPersonName, type Viewer } from '../viewer';
+import { canViewerEdit, type Viewer } from '../viewer';
 
 interface MedicationLogViewProps {
   medication: RecordRow;
@@ -37,7 +38,7 @@ export function MedicationLogView({
     return (
       <Row
         title={t('doses.takenAt', { time })}
-        subtitle={t('doses.loggedBy', { name: getPersonName(viewer, loggedBy) })}
+        subtitle={t('doses.loggedBy', { name: getPersonName(viewer.persons, loggedBy) })}
         badges={
           dueTime === null
             ? []

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { useReminderState } from '../hooks/useReminderState';
-import { useRingStatus } from '../hooks/useRingStatus';
+import { useDeliveryStatus } from '../hooks/useDeliveryStatus';
 
 interface ReminderBannerViewProps {
   status: 'denied' | 'failed' | 'inexact';
@@ -19,7 +19,7 @@ export function ReminderBannerView({ status, onResolve }: ReminderBannerViewProp
 
 /** Says why reminders do not ring on time. A tap leads to the remedy. */
 export function ReminderBanner(): ReactElement | null {
-  const { status, onResolve } = useRingStatus();
+  const { status, onResolve } = useDeliveryStatus();
   const hasUpcomingReminders = useReminderState(state => state.hasUpcomingReminders);
   if (
     status === 'denied' ||

@@ -22,14 +22,14 @@ export function ReminderHost(): null {
   const { t } = useTranslation('reminders');
   const { clock, push } = useServices();
   const { database, personId, reminders } = usePersonSession();
-  const markRead = useMarkRead();
+  const markNotificationsRead = useMarkRead();
   const openSource = useOpenSource();
   const isPermissionNeeded = useReminderState(
     state => state.permission === 'undetermined' && state.hasUpcomingReminders,
   );
 
   function openReminder(id: string, source: ReminderSource): void {
-    markRead([id]);
+    markNotificationsRead([id]);
     // An open sheet would cover the source, and could not close once its tab is frozen.
     void closeAllSheets().then(() => openSource(source));
   }

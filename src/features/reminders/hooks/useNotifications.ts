@@ -38,12 +38,12 @@ export function useHasUnreadRemovalNotice(): boolean {
 export function useMarkRead(): (ids: string[]) => void {
   const { mutate, reminders } = usePersonSession();
 
-  async function markRead(ids: string[]): Promise<void> {
+  async function markNotificationsRead(ids: string[]): Promise<void> {
     for (let index = 0; index < ids.length; index += MAX_MARKED_ID_COUNT) {
       await mutate('markNotificationsRead', { ids: ids.slice(index, index + MAX_MARKED_ID_COUNT) });
     }
     reminders.refreshReadState();
   }
 
-  return ids => void markRead(ids).catch(showErrorToast);
+  return ids => void markNotificationsRead(ids).catch(showErrorToast);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { showErrorToast } from '../../../components';
 import { useCurrentPerson, useMutate } from '../../../sync/hooks';
-import { useRingStatus } from '../hooks/useRingStatus';
+import { useDeliveryStatus } from '../hooks/useDeliveryStatus';
 import { ReminderSettingsView } from './ReminderSettingsScreen.view';
 
 export function ReminderSettingsScreen(): ReactElement {
@@ -9,7 +9,7 @@ export function ReminderSettingsScreen(): ReactElement {
   const person = useCurrentPerson();
   return (
     <ReminderSettingsView
-      {...useRingStatus()}
+      {...useDeliveryStatus()}
       settings={person}
       onChange={changes =>
         void mutate('updatePerson', { id: person.id, ...changes }).catch(showErrorToast)

@@ -16,13 +16,13 @@ import {
   Text,
   TimeRow,
 } from '../../../components';
-import type { RingStatus } from '../hooks/useRingStatus';
+import type { DeliveryStatus } from '../hooks/useDeliveryStatus';
 
 type ReminderSettings = Pick<Person, 'quietStart' | 'quietEnd' | 'allowImportant'>;
 
 interface ReminderSettingsViewProps {
   settings: ReminderSettings;
-  status: RingStatus;
+  status: DeliveryStatus;
   onChange: (changes: Partial<ReminderSettings>) => void;
   onResolve: () => void;
 }

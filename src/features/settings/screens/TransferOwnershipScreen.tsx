@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isAppUser } from '../../../../domain/crew/persons';
 import type { Person } from '../../../../domain/crew/rows';
 import { showToast } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
@@ -13,7 +14,7 @@ export function TransferOwnershipScreen({
   const { t } = useTranslation('settings');
   const session = usePersonSession();
   const candidates = useCrew().filter(
-    person => person.role !== 'managed' && person.id !== session.personId,
+    person => isAppUser(person) && person.id !== session.personId,
   );
 
   async function transferOwnership(newOwner: Person): Promise<void> {

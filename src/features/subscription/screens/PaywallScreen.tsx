@@ -37,7 +37,7 @@ function OwnerPaywall({ onActivated, onOpen }: OwnerPaywallProps): ReactElement 
   );
   const error = purchase.error ?? planQuery.error;
 
-  function answerCodePrompt(code: string | null): void {
+  function resolveCodePrompt(code: string | null): void {
     codePrompt?.resolve(code);
     setCodePrompt(null);
   }
@@ -56,7 +56,7 @@ function OwnerPaywall({ onActivated, onOpen }: OwnerPaywallProps): ReactElement 
         }
         onOpen={onOpen}
       />
-      <ActivationCodeSheet isOpen={codePrompt !== null} onAnswer={answerCodePrompt} />
+      <ActivationCodeSheet isOpen={codePrompt !== null} onAnswer={resolveCodePrompt} />
     </>
   );
 }

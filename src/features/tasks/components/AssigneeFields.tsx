@@ -8,7 +8,7 @@ import type { Person } from '../../../../domain/crew/rows';
 import { listNextDates } from '../../../../domain/recurrence/expandRecurrence';
 import { alignStartDate } from '../../../../domain/recurrence/recurrenceRule';
 import { ASSIGNMENT_MODES, type Task } from '../../../../domain/tasks/rows';
-import { listTurnOrder } from '../../../../domain/tasks/schedule';
+import { listRotationOrder } from '../../../../domain/tasks/schedule';
 import { OptionSheet, PersonPicker, Row, RowGroup } from '../../../components';
 import { formatList } from '../../../i18n/format';
 import type { TaskForm } from '../taskForm';
@@ -37,7 +37,7 @@ export function AssigneeFields({
   const isRepeating = kind !== 'oneoff' && rrule !== null;
   const modes = ASSIGNMENT_MODES.filter(value => isRepeating || value !== 'rotation');
 
-  function describeTurns(): string {
+  function describeRotation(): string {
     const recurrence = {
       rrule: isRepeating ? rrule : null,
       startDate: alignStartDate({ rrule, startDate }),
@@ -46,7 +46,7 @@ export function AssigneeFields({
       { ...recurrence, fromDate: effectiveDate ?? today },
       1,
     );
-    const [firstName, ...laterNames] = listTurnOrder(
+    const [firstName, ...laterNames] = listRotationOrder(
       assignees.field.value,
       recurrence,
       nextDate,
@@ -55,7 +55,7 @@ export function AssigneeFields({
   }
 
   function describeMode(value: Task['assignmentMode']): string {
-    return value === 'rotation' ? describeTurns() : t(`modeDescriptions.${value}`);
+    return value === 'rotation' ? describeRotation() : t(`modeDescriptions.${value}`);
   }
 
   return (

@@ -29,7 +29,7 @@ export function useWeekActions(): WeekActions {
       changeStatus('reopenOccurrence', item).catch(showErrorToast);
     }
 
-    function offerUndo(message: string, item: WeekItem): void {
+    function showReopenToast(message: string, item: WeekItem): void {
       showToast(message, { label: t('common:actions.undo'), onPress: () => reopenItem(item) });
     }
 
@@ -37,7 +37,7 @@ export function useWeekActions(): WeekActions {
       await changeStatus('completeOccurrence', item);
       // A ticked item leaves Overdue, so its checkbox can no longer undo the tick.
       if (item.occurrence.dueDate < today) {
-        offerUndo(t('week.ticked'), item);
+        showReopenToast(t('week.ticked'), item);
       }
     }
 
@@ -47,7 +47,7 @@ export function useWeekActions(): WeekActions {
         isChecked ? void completeItem(item).catch(showErrorToast) : reopenItem(item),
       skipItem(item) {
         changeStatus('skipOccurrence', item).then(
-          () => offerUndo(t('week.skipped'), item),
+          () => showReopenToast(t('week.skipped'), item),
           showErrorToast,
         );
       },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { isOverBudget, type TripTotals } from '../../../../domain/travel/trips';
 import { Banner, Card, SplitLine, Text, type ForegroundColor } from '../../../components';
 import { formatAmount } from '../../../i18n/format';
-import { formatBudgetSummary } from '../tripText';
+import { formatBudgetSummary } from '../describeTrip';
 
 interface FigureProps {
   label: string;

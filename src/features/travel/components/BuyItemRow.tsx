@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import type { BuyItem } from '../../../../domain/travel/rows';
 import { ChecklistRow } from '../../../components';
-import { formatItemTitle } from '../tripText';
+import { formatItemTitle } from '../describeTrip';
 
 export interface BuyItemListeners {
   onBoughtChange: (id: string, done: boolean) => void;

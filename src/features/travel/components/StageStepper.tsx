@@ -7,7 +7,7 @@ import { getNextStage, type Progress } from '../../../../domain/travel/trips';
 import { Card, FlatTouchable, Icon, SplitLine, Text } from '../../../components';
 import { joinDetails } from '../../../i18n/format';
 import { createThemedStyles, minHeight, radius, spacing } from '../../../theme';
-import { formatNumberedStage, formatStageProgress } from '../tripText';
+import { formatNumberedStage, formatStageProgress } from '../describeTrip';
 
 // Keeps two earlier steps visible when the stepper is wider than the screen.
 const LEADING_STEP_COUNT = 2;

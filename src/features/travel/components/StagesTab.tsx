@@ -15,7 +15,7 @@ import type { CheckActions } from '../hooks/useCheckActions';
 import type { PackingActions } from '../hooks/usePackingActions';
 import { usePackingFilter } from '../hooks/usePackingFilter';
 import type { TripContent } from '../hooks/useTripContent';
-import { formatProgress } from '../tripText';
+import { formatProgress } from '../describeTrip';
 import { buildCheckRows } from './checkRows';
 import { FilterChips } from './FilterChips';
 import { MixedRowList, type MixedRow } from './MixedRowList';

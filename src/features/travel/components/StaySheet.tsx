@@ -13,7 +13,7 @@ import { Button, Icon, Row, RowGroup, Sheet, showErrorToast, showToast } from '.
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatAmount, formatLongDate } from '../../../i18n/format';
 import { useServices } from '../../../services/ServicesContext';
-import { formatStayDates } from '../tripText';
+import { formatStayDates } from '../describeTrip';
 
 export interface StayActions {
   onPaidChange: (stayId: string, paid: boolean) => void;

@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatAmount } from '../../../i18n/format';
-import { formatStayDates } from '../tripText';
+import { formatStayDates } from '../describeTrip';
 
 interface StaysTabProps {
   itinerary: ItineraryEntry[];

@@ -12,7 +12,7 @@ import {
   formatStageProgress,
   formatTripDetails,
   formatTripTiming,
-} from '../tripText';
+} from '../describeTrip';
 
 export interface TripSummary {
   trip: Trip;

@@ -8,7 +8,7 @@ import type { PackingItem } from '../../../../domain/travel/rows';
 import { Avatar, ChecklistRow, Row, type CardSection } from '../../../components';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import type { PackingActions } from '../hooks/usePackingActions';
-import { formatItemTitle } from '../tripText';
+import { formatItemTitle } from '../describeTrip';
 import { buildAddRow, type MixedRow } from './MixedRowList';
 
 interface PackingItemRowProps {

@@ -13,7 +13,7 @@ import { EmptyState, PageTitle, Row, Screen, type CardSection } from '../../../c
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { buildAddRow, MixedRowList, type MixedRow } from '../components/MixedRowList';
 import type { CheckActions } from '../hooks/useCheckActions';
-import { formatNumberedStage } from '../tripText';
+import { formatNumberedStage } from '../describeTrip';
 
 interface StageChecklistsViewProps {
   setupType: SetupType;

@@ -12,7 +12,7 @@ import { TripAwayOffer } from '../../away';
 import { useCheckActions } from '../hooks/useCheckActions';
 import { usePackingActions } from '../hooks/usePackingActions';
 import { useTripContent } from '../hooks/useTripContent';
-import { formatItinerary } from '../tripText';
+import { formatItinerary } from '../describeTrip';
 import { TripDetailView, type TripTabName } from './TripDetailScreen.view';
 
 function ExistingTrip({ trip }: { trip: Trip }): ReactElement {

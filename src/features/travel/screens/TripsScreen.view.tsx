@@ -9,7 +9,7 @@ import { SetupScene } from '../../../assets/illustrations/SetupScene';
 import { CardList, EmptyState, PageTitle, Row, Screen } from '../../../components';
 import { radius } from '../../../theme';
 import { TripCard, type TripSummary } from '../components/TripCard';
-import { formatTripDetails } from '../tripText';
+import { formatTripDetails } from '../describeTrip';
 
 interface TripsViewProps {
   trips: readonly Trip[];

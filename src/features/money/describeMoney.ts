@@ -1,3 +1,4 @@
+import { getPersonName } from '../../../domain/crew/persons';
 import type { Debt } from '../../../domain/money/balances';
 import type { PeriodRange } from '../../../domain/money/periods';
 import type { CategoryTotal } from '../../../domain/money/periodTotals';
@@ -35,14 +36,10 @@ export function describeCategoryTotal({ spentCents, limitCents }: CategoryTotal)
   );
 }
 
-export function getPersonName(personId: string, viewer: MoneyViewer): string {
-  return viewer.persons.get(personId)?.displayName ?? '';
-}
-
 export function describeDebt({ debtorId, creditorId }: Debt, viewer: MoneyViewer): string {
   const names = {
-    debtor: getPersonName(debtorId, viewer),
-    creditor: getPersonName(creditorId, viewer),
+    debtor: getPersonName(viewer.persons, debtorId),
+    creditor: getPersonName(viewer.persons, creditorId),
   };
   if (debtorId === viewer.personId) {
     return i18n.t('money:shared.youOwe', names);
@@ -57,7 +54,10 @@ export function describeRepayment(
   { paidBy, paidTo }: Pick<Repayment, 'paidBy' | 'paidTo'>,
   viewer: MoneyViewer,
 ): string {
-  const names = { payer: getPersonName(paidBy, viewer), recipient: getPersonName(paidTo, viewer) };
+  const names = {
+    payer: getPersonName(viewer.persons, paidBy),
+    recipient: getPersonName(viewer.persons, paidTo),
+  };
   if (paidBy === viewer.personId) {
     return i18n.t('money:shared.youRepaid', names);
   }
@@ -70,5 +70,5 @@ export function describeRepayment(
 export function describePayer({ paidBy }: Transaction, viewer: MoneyViewer): string {
   return paidBy === viewer.personId
     ? i18n.t('money:shared.youPaid')
-    : i18n.t('money:shared.paid', { name: getPersonName(paidBy, viewer) });
+    : i18n.t('money:shared.paid', { name: getPersonName(viewer.persons, paidBy) });
 }

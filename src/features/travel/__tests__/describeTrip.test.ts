@@ -1,6 +1,6 @@
 import { PAID_STAY, TRIP } from '../../../../dev/storybook/travelFixtures';
 import { buildItinerary } from '../../../../domain/travel/itinerary';
-import { formatItinerary, formatTripTiming } from '../tripText';
+import { formatItinerary, formatTripTiming } from '../describeTrip';
 
 it('formats the itinerary with booking details and unbooked nights, without costs', () => {
   expect(

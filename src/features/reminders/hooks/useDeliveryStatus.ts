@@ -5,26 +5,26 @@ import { usePersonSession } from '../../../session/sessionContexts';
 import { useReminderState } from './useReminderState';
 
 /** Whether reminders ring on this phone, or the most serious reason why they may not. */
-export type RingStatus = 'ready' | 'undetermined' | 'denied' | 'failed' | 'inexact';
+export type DeliveryStatus = 'ready' | 'undetermined' | 'denied' | 'failed' | 'inexact';
 
-function getRingStatus({
+function getDeliveryStatus({
   permission,
   hasSchedulingFailed,
-  canRingOnTime,
-}: ReminderState): RingStatus {
+  canScheduleExactReminders,
+}: ReminderState): DeliveryStatus {
   if (permission === 'undetermined' || permission === 'denied') {
     return permission;
   }
   if (hasSchedulingFailed) {
     return 'failed';
   }
-  return canRingOnTime ? 'ready' : 'inexact';
+  return canScheduleExactReminders ? 'ready' : 'inexact';
 }
 
-export function useRingStatus(): { status: RingStatus; onResolve: () => void } {
+export function useDeliveryStatus(): { status: DeliveryStatus; onResolve: () => void } {
   const { linking, push } = useServices();
   const { reminders } = usePersonSession();
-  const status = useReminderState(getRingStatus);
+  const status = useReminderState(getDeliveryStatus);
 
   function resolveStatus(): Promise<void> {
     switch (status) {
