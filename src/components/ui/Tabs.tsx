@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles, minHeight, spacing } from '../../theme';
 import type { SelectionProps } from './selection';
 import { Text } from './Text';
@@ -13,13 +14,14 @@ export function Tabs<Value extends string>({
 }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const { width } = useWindowDimensions();
   const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
   const scrollOffset = Math.max(0, (centersByValue[value] ?? 0) - width / 2);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
+    scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
 
   return (
     <View style={styles.bar}>
