@@ -2,6 +2,7 @@
 process.env.TZ = 'Australia/Sydney';
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first component test also transforms React Native.
+  testTimeout: 180_000,
   projects: ['<rootDir>/dev/jest/node.config.js', '<rootDir>/dev/jest/components.config.js'],
 };

@@ -24,11 +24,11 @@ export const test = baseTest.extend<Fixtures>({
   openPhone: async ({ browser, server }, provideFixture) => {
     const preview = await serveBuiltPreview(server.url);
     const pages: Page[] = [];
-    const pageErrors: Error[] = [];
+    const pageErrors = [];
     await provideFixture(async person => {
       const page = await (await browser.newContext()).newPage();
       pages.push(page);
-      page.on('pageerror', error => pageErrors.push(error));
+      page.on('pageerror', error => pageErrors.push(error.stack));
       await loadPhone(page, preview.url, server.clock, person);
       return page;
     });

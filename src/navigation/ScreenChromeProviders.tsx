@@ -48,18 +48,20 @@ function useAppStatus(): AppStatus {
       ? getGraceEnd(subscriptionExpiresAt)
       : null;
   const graceEndText = graceEnd && formatShortDate(getLocalDate(graceEnd, timezone), today);
+  const wasRemoved = useHasUnreadRemovalNotice();
   const failedEditCount =
     useVisibleData(data => data.failedEntries.length) + useFailedPhotos().length;
   return useMemo(
     () => ({
       isOffline,
       syncErrorCode: errorCode,
+      wasRemoved,
       failedEditCount,
       isReadOnly: subscriptionStatus === 'expired',
       isOwner: role === 'owner',
       graceEndText,
     }),
-    [isOffline, errorCode, failedEditCount, subscriptionStatus, role, graceEndText],
+    [isOffline, errorCode, wasRemoved, failedEditCount, subscriptionStatus, role, graceEndText],
   );
 }
 
