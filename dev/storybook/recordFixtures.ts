@@ -2,12 +2,12 @@ import { deriveId } from '../../domain/core/ids';
 import { createTables } from '../../domain/core/tables';
 import { toInstant } from '../../domain/dates/zonedTime';
 import type { MedicationDose, RecordRow } from '../../domain/records/rows';
-import type { Viewer } from '../../src/features/records/viewer';
+import type { RecordViewer } from '../../src/features/records/viewer';
 import type { VisiblePhoto } from '../../src/sync/photos/photoState';
 import { CREW, HOUSEHOLD_ID, ignoreEvent, JO, LEO, MIA, SAM, TIMEZONE, TODAY } from './fixtures';
 
 /** Jo, who is Leo's carer. */
-export const VIEWER: Viewer = {
+export const VIEWER: RecordViewer = {
   personId: JO.id,
   persons: createTables({ persons: CREW }).persons,
   today: TODAY,

@@ -5,6 +5,11 @@ import { describeRule } from '../core/validation';
 
 const MAX_PASTED_ITEM_COUNT = 200;
 
+export type ChecklistProgress = {
+  checkedCount: number;
+  itemCount: number;
+};
+
 const LIST_MARKER = /^([-*•◦▪–—]\s+)?(\[[ xX]?\]\s*|[☐☑✓✔•]\s*|\d{1,3}[.)]\s+)?/;
 
 /** Resetting a list only advances its `resetAt`, so a tick that syncs late stays cleared. */

@@ -1,4 +1,4 @@
-import { compareItemOrder, isItemChecked } from '../checklists/checklist';
+import { compareItemOrder, isItemChecked, type ChecklistProgress } from '../checklists/checklist';
 import { deriveId } from '../core/ids';
 import type { RegularStay, RegularStayItem, StayDirection } from './rows';
 
@@ -16,7 +16,7 @@ export function buildStayLists(items: readonly RegularStayItem[], stayId: string
 export function calculateListProgress(
   stay: RegularStay,
   items: readonly RegularStayItem[],
-): { checkedCount: number; itemCount: number } {
+): ChecklistProgress {
   const checkedItems = items.filter(item => isItemChecked(item.checkedAt, stay.resetAt));
   return { checkedCount: checkedItems.length, itemCount: items.length };
 }

@@ -1,3 +1,4 @@
+import type { ChecklistProgress } from '../checklists/checklist';
 import { compareStrings } from '../core/lists';
 import type { Actor } from '../core/mutation';
 import { sumAmountCents } from '../money/amount';
@@ -12,11 +13,6 @@ export interface TripTotals {
   spentCents: number;
   /** Negative when the trip is over budget. */
   remainingCents: number;
-}
-
-export interface Progress {
-  checkedCount: number;
-  itemCount: number;
 }
 
 export function getTripStatus(trip: Trip, today: string): TripStatus {
@@ -68,11 +64,11 @@ export function isOverBudget({ budgetCents, remainingCents }: TripTotals): boole
   return budgetCents > 0 && remainingCents < 0;
 }
 
-export function calculateCheckProgress(items: readonly CheckItem[]): Progress {
+export function calculateCheckProgress(items: readonly CheckItem[]): ChecklistProgress {
   return { checkedCount: items.filter(item => item.done).length, itemCount: items.length };
 }
 
-export function calculatePackingProgress(items: readonly PackingItem[]): Progress {
+export function calculatePackingProgress(items: readonly PackingItem[]): ChecklistProgress {
   return { checkedCount: items.filter(item => item.packed).length, itemCount: items.length };
 }
 
@@ -81,7 +77,7 @@ export function calculateStageProgress(
   tripId: string,
   stage: TripStage,
   rows: { packingItems: readonly PackingItem[]; checkItems: readonly CheckItem[] },
-): Progress {
+): ChecklistProgress {
   if (stage === 'pack') {
     return calculatePackingProgress(rows.packingItems.filter(item => item.tripId === tripId));
   }

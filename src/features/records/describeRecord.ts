@@ -14,14 +14,14 @@ import {
   formatTime,
   joinDetails,
 } from '../../i18n/format';
-import { canViewerEdit, listRecipients, type Viewer } from './viewer';
+import { canViewerEdit, listRecipients, type RecordViewer } from './viewer';
 
 const MAX_EXCERPT_LENGTH = 40;
 const MAX_LAPSED_DAY_COUNT = 60;
 
 const t = i18n.getFixedT(null, 'records');
 
-export function describeAudience(audience: Audience, viewer: Viewer): string {
+export function describeAudience(audience: Audience, viewer: RecordViewer): string {
   if (audience.isSharedWithHousehold) {
     return t('audience.household');
   }
@@ -31,24 +31,24 @@ export function describeAudience(audience: Audience, viewer: Viewer): string {
     : t('audience.sharedWith', { names: formatList(names) });
 }
 
-function isShared(audience: Audience, viewer: Viewer): boolean {
+function isShared(audience: Audience, viewer: RecordViewer): boolean {
   return audience.isSharedWithHousehold || listRecipients(viewer, audience).length > 0;
 }
 
 /** The name of the person who edits and shares `record`. */
-export function getEditorName({ ownerId }: RecordRow, viewer: Viewer): string {
+export function getEditorName({ ownerId }: RecordRow, viewer: RecordViewer): string {
   return getPersonName(viewer.persons, viewer.persons.get(ownerId)?.carerId ?? ownerId);
 }
 
 /** Returns null for a record about the viewer. */
-export function describeSubject({ subjectId }: RecordRow, viewer: Viewer): string | null {
+export function describeSubject({ subjectId }: RecordRow, viewer: RecordViewer): string | null {
   return subjectId === viewer.personId
     ? null
     : t('detail.forPerson', { name: getPersonName(viewer.persons, subjectId) });
 }
 
 /** Whose record it is. Returns null for the viewer's own. */
-export function describeOwnership(record: RecordRow, viewer: Viewer): string | null {
+export function describeOwnership(record: RecordRow, viewer: RecordViewer): string | null {
   const isManaged = viewer.persons.get(record.ownerId)?.role === 'managed';
   return isManaged || record.ownerId === viewer.personId
     ? describeSubject(record, viewer)
@@ -74,7 +74,7 @@ function formatExcerpt(text: string): string {
 }
 
 /** The supporting line of a list row. */
-export function summariseRecord(record: RecordRow, viewer: Viewer): string {
+export function summariseRecord(record: RecordRow, viewer: RecordViewer): string {
   const ownership = describeOwnership(record, viewer);
   const audience = canViewerEdit(viewer, record) ? describeAudience(record, viewer) : null;
   // Health lists the records that the viewer edits under their owner's name.
@@ -136,7 +136,7 @@ export function listRecordFields(record: RecordRow): { label: string; value: str
 }
 
 /** The message of "Send a copy". A health record names its subject, whom the recipient must know. */
-export function buildCopyText(record: RecordRow, viewer: Viewer): string {
+export function buildCopyText(record: RecordRow, viewer: RecordViewer): string {
   const { title, area, subjectId, renewalDate, body } = record;
   const heading = [
     title,

@@ -1,7 +1,8 @@
+import type { ChecklistProgress } from '../../../domain/checklists/checklist';
 import { countDaysBetween } from '../../../domain/dates/calendarDates';
 import type { ItineraryEntry } from '../../../domain/travel/itinerary';
 import { TRIP_STAGES, type Trip, type TripStage, type TripStay } from '../../../domain/travel/rows';
-import { isOverBudget, type Progress, type TripTotals } from '../../../domain/travel/trips';
+import { isOverBudget, type TripTotals } from '../../../domain/travel/trips';
 import { i18n } from '../../i18n';
 import { formatAmount, formatDateRange, formatShortDate, joinDetails } from '../../i18n/format';
 
@@ -53,14 +54,14 @@ export function formatItemTitle(text: string, quantity: number): string {
 }
 
 /** 3 of 12 */
-export function formatProgress({ checkedCount, itemCount }: Progress): string {
+export function formatProgress({ checkedCount, itemCount }: ChecklistProgress): string {
   return i18n.t('checklist.progress', { checkedCount, itemCount });
 }
 
 /** 18 of 42 packed, or null for an empty stage. */
 export function formatStageProgress(
   stage: TripStage,
-  { checkedCount, itemCount }: Progress,
+  { checkedCount, itemCount }: ChecklistProgress,
 ): string | null {
   const key = stage === 'pack' ? 'trip.packedProgress' : 'trip.doneProgress';
   return itemCount === 0 ? null : t(key, { checkedCount, itemCount });

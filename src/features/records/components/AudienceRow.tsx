@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Audience } from '../../../../domain/records/rows';
 import { VisibilityRow } from '../../../components';
 import { describeAudience } from '../describeRecord';
-import { listOtherAppUsers, listRecipients, type Viewer } from '../viewer';
+import { listOtherAppUsers, listRecipients, type RecordViewer } from '../viewer';
 
 interface AudienceRowProps {
   audience: Audience;
-  viewer: Viewer;
+  viewer: RecordViewer;
   onChange: (audience: Audience) => void;
 }
 

@@ -16,7 +16,7 @@ import {
   joinDetails,
 } from '../../../i18n/format';
 import { minHeight, spacing } from '../../../theme';
-import type { Viewer } from '../viewer';
+import type { RecordViewer } from '../viewer';
 
 export interface DoseListeners {
   onToggleDose: (dose: ScheduledDose) => void;
@@ -28,7 +28,7 @@ interface DoseSectionProps extends DoseListeners {
   medication: RecordRow;
   /** Latest first. */
   doses: readonly MedicationDose[];
-  viewer: Viewer;
+  viewer: RecordViewer;
   canLog: boolean;
 }
 

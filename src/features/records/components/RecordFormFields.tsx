@@ -7,13 +7,13 @@ import { createId } from '../../../../domain/core/ids';
 import type { Photo } from '../../../../domain/records/photos/photo';
 import { Banner, PersonPicker, RowGroup } from '../../../components';
 import type { RecordFormControl } from '../recordForm';
-import { listPersonsInCare, type Viewer } from '../viewer';
+import { listPersonsInCare, type RecordViewer } from '../viewer';
 import { AudienceRow } from './AudienceRow';
 import { PhotoSection } from './PhotoSection';
 
 interface FieldProps {
   control: RecordFormControl;
-  viewer: Viewer;
+  viewer: RecordViewer;
 }
 
 /** Only a carer has a choice of subject, and only until the record is saved. */

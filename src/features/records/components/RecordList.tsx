@@ -7,13 +7,13 @@ import type { Category, RecordKind } from '../../../../domain/records/categories
 import type { MedicationDose, RecordRow } from '../../../../domain/records/rows';
 import { CardList, EmptyState, SearchField, type CardSection } from '../../../components';
 import { describeCategory } from '../describeRecord';
-import type { Viewer } from '../viewer';
+import type { RecordViewer } from '../viewer';
 import { RecordListItem } from './RecordListItem';
 
 /** The props of a view that lists the records of one area. */
 export interface AreaViewProps {
   records: readonly RecordRow[];
-  viewer: Viewer;
+  viewer: RecordViewer;
   onOpen: (recordId: string) => void;
   onAdd: (kind: RecordKind, category?: Category) => void;
 }
@@ -32,7 +32,7 @@ interface RecordListProps extends Pick<AreaViewProps, 'viewer' | 'onOpen'> {
 function filterSections(
   sections: RecordListProps['sections'],
   query: string,
-  viewer: Viewer,
+  viewer: RecordViewer,
 ): CardSection<RecordRow>[] {
   const matchesQuery = createSearchPredicate(query);
   const isMatch = (record: RecordRow): boolean =>

@@ -8,13 +8,13 @@ import { FlatTouchable, IconTile, Row, showErrorToast } from '../../../component
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { listRenewalBadges, summariseRecord } from '../describeRecord';
-import type { Viewer } from '../viewer';
+import type { RecordViewer } from '../viewer';
 import { RecordIcon } from './RecordIcon';
 
 interface RecordListItemProps {
   record: RecordRow;
   doses: readonly MedicationDose[];
-  viewer: Viewer;
+  viewer: RecordViewer;
   onOpen: (recordId: string) => void;
 }
 

@@ -7,7 +7,7 @@ import { Card, Text } from '../../../components';
 import { joinDetails } from '../../../i18n/format';
 import { spacing } from '../../../theme';
 import { describeCategory, describeOwnership, listRecordFields } from '../describeRecord';
-import type { Viewer } from '../viewer';
+import type { RecordViewer } from '../viewer';
 import { RecordIcon } from './RecordIcon';
 
 export function RecordSummary({
@@ -15,7 +15,7 @@ export function RecordSummary({
   viewer,
 }: {
   record: RecordRow;
-  viewer: Viewer;
+  viewer: RecordViewer;
 }): ReactElement {
   const { t } = useTranslation('records');
   const subtitle = joinDetails(describeCategory(record), describeOwnership(record, viewer));

@@ -16,12 +16,12 @@ import {
 import { useServices } from '../../../services/ServicesContext';
 import type { VisiblePhoto } from '../../../sync/photos/photoState';
 import { buildCopyText } from '../describeRecord';
-import type { Viewer } from '../viewer';
+import type { RecordViewer } from '../viewer';
 
 interface SendCopyProps {
   record: RecordRow;
   photos: readonly VisiblePhoto[];
-  viewer: Viewer;
+  viewer: RecordViewer;
   onClose: () => void;
 }
 

@@ -2,7 +2,7 @@ import { getRecordKind } from '../../../../domain/records/categories';
 import { joinDetails } from '../../../i18n/format';
 import { useRows } from '../../../sync/hooks';
 import { describeSubject } from '../describeRecord';
-import { useViewer } from './useViewer';
+import { useRecordViewer } from './useRecordViewer';
 
 export interface EmergencyContact {
   recordId: string;
@@ -14,7 +14,7 @@ export interface EmergencyContact {
 
 /** The signed-in person's readable contacts that have a number, their own first. */
 export function useEmergencyContacts(): EmergencyContact[] {
-  const viewer = useViewer();
+  const viewer = useRecordViewer();
   const contacts = useRows('records')
     .filter(record => getRecordKind(record) === 'emergencyContact' && record.phoneNumber !== '')
     .sort((left, right) => left.title.localeCompare(right.title));

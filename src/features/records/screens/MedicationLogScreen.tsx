@@ -4,7 +4,7 @@ import { MissingScreen, requestConfirmation, showErrorToast } from '../../../com
 import type { ScreenProps } from '../../../navigation/types';
 import { useMutate, useRow } from '../../../sync/hooks';
 import { useMedicationDoses } from '../hooks/useMedicationDoses';
-import { useViewer } from '../hooks/useViewer';
+import { useRecordViewer } from '../hooks/useRecordViewer';
 import { MedicationLogView } from './MedicationLogScreen.view';
 
 export function MedicationLogScreen({ route }: ScreenProps<'MedicationLog'>): ReactElement {
@@ -12,7 +12,7 @@ export function MedicationLogScreen({ route }: ScreenProps<'MedicationLog'>): Re
   const mutate = useMutate();
   const medication = useRow('records', route.params.recordId);
   const doses = useMedicationDoses(route.params.recordId);
-  const viewer = useViewer();
+  const viewer = useRecordViewer();
   if (medication === undefined) {
     return <MissingScreen />;
   }

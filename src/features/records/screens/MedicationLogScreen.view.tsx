@@ -9,13 +9,13 @@ import { CardList, EmptyState, IconButton, Row, Screen, Text } from '../../../co
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { formatDay, formatInstantTime, formatTime, joinDetails } from '../../../i18n/format';
 import { describeSubject } from '../describeRecord';
-import { canViewerEdit, type Viewer } from '../viewer';
+import { canViewerEdit, type RecordViewer } from '../viewer';
 
 interface MedicationLogViewProps {
   medication: RecordRow;
   /** Latest first. */
   doses: readonly MedicationDose[];
-  viewer: Viewer;
+  viewer: RecordViewer;
   onDelete: (doseId: string) => void;
 }
 

@@ -7,7 +7,7 @@ import { usePersonSession } from '../../../session/sessionContexts';
 import { useRow } from '../../../sync/hooks';
 import { usePhotoState } from '../../../sync/photos/hooks';
 import { listVisiblePhotos } from '../../../sync/photos/photoState';
-import { useViewer } from '../hooks/useViewer';
+import { useRecordViewer } from '../hooks/useRecordViewer';
 import { canViewerEdit } from '../viewer';
 import { PhotoViewerView } from './PhotoViewerScreen.view';
 
@@ -17,7 +17,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const session = usePersonSession();
   const record = useRow('records', recordId);
   const photoState = usePhotoState();
-  const viewer = useViewer();
+  const viewer = useRecordViewer();
   const isReadOnly = useIsReadOnly();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const photos = record ? listVisiblePhotos(record, photoState) : [];

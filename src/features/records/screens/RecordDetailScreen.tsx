@@ -13,7 +13,7 @@ import { useRow } from '../../../sync/hooks';
 import { usePhotoState } from '../../../sync/photos/hooks';
 import { listVisiblePhotos } from '../../../sync/photos/photoState';
 import { useMedicationDoses } from '../hooks/useMedicationDoses';
-import { useViewer } from '../hooks/useViewer';
+import { useRecordViewer } from '../hooks/useRecordViewer';
 import { RecordDetailView } from './RecordDetailScreen.view';
 
 export function RecordDetailScreen({
@@ -27,7 +27,7 @@ export function RecordDetailScreen({
   const record = useRow('records', recordId);
   const doses = useMedicationDoses(recordId);
   const photoState = usePhotoState();
-  const viewer = useViewer();
+  const viewer = useRecordViewer();
   if (record === undefined) {
     return <MissingScreen />;
   }

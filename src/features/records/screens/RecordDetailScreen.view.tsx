@@ -31,12 +31,12 @@ import { RecordSummary } from '../components/RecordSummary';
 import { RenewalCard } from '../components/RenewalCard';
 import { SendCopySheet } from '../components/SendCopySheet';
 import { getEditorName, listRenewalBadges } from '../describeRecord';
-import { canViewerEdit, type Viewer } from '../viewer';
+import { canViewerEdit, type RecordViewer } from '../viewer';
 
 interface SharingSectionProps {
   record: RecordRow;
   photos: readonly VisiblePhoto[];
-  viewer: Viewer;
+  viewer: RecordViewer;
   onChangeAudience: (audience: Audience) => void;
 }
 

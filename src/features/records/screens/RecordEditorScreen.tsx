@@ -6,7 +6,7 @@ import { MissingScreen, showErrorToast } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePersonSession } from '../../../session/sessionContexts';
 import { useInitialRow } from '../../../sync/hooks';
-import { useViewer } from '../hooks/useViewer';
+import { useRecordViewer } from '../hooks/useRecordViewer';
 import {
   buildExistingRecordValues,
   buildNewRecordValues,
@@ -20,7 +20,7 @@ export function RecordEditorScreen({
 }: ScreenProps<'RecordEditor'>): ReactElement {
   const { kind, category, recordId } = route.params;
   const { mutate, photos: photoStore } = usePersonSession();
-  const viewer = useViewer();
+  const viewer = useRecordViewer();
   const record = useInitialRow('records', recordId);
   if (recordId !== undefined && record === undefined) {
     return <MissingScreen />;

@@ -17,12 +17,12 @@ import {
 import { KindFields } from '../components/KindFields';
 import { AudienceField, PhotosField, SubjectField } from '../components/RecordFormFields';
 import { recordFormSchema, type RecordFormValues } from '../recordForm';
-import type { Viewer } from '../viewer';
+import type { RecordViewer } from '../viewer';
 
 interface RecordEditorViewProps {
   kind: RecordKind;
   initialValues: RecordFormValues;
-  viewer: Viewer;
+  viewer: RecordViewer;
   onSubmit: (values: RecordFormValues) => Promise<void>;
   /** Absent for a new record. */
   onDelete?: () => Promise<void>;

@@ -8,7 +8,7 @@ import type { ReminderState } from '../../../push/ReminderScheduler';
 import type { PushReminder } from '../../../services/push';
 import { useServices } from '../../../services/ServicesContext';
 import { usePersonSession } from '../../../session/sessionContexts';
-import { useMarkRead } from '../hooks/useNotifications';
+import { useMarkNotificationsRead } from '../hooks/useNotifications';
 import { useOpenSource } from '../hooks/useOpenSource';
 import { useReminderState } from '../hooks/useReminderState';
 
@@ -22,7 +22,7 @@ export function ReminderHost(): null {
   const { t } = useTranslation('reminders');
   const { clock, push } = useServices();
   const { database, personId, reminders } = usePersonSession();
-  const markNotificationsRead = useMarkRead();
+  const markNotificationsRead = useMarkNotificationsRead();
   const openSource = useOpenSource();
   const isPermissionNeeded = useReminderState(
     state => state.permission === 'undetermined' && state.hasUpcomingReminders,

@@ -35,7 +35,7 @@ export function useHasUnreadRemovalNotice(): boolean {
   );
 }
 
-export function useMarkRead(): (ids: string[]) => void {
+export function useMarkNotificationsRead(): (ids: string[]) => void {
   const { mutate, reminders } = usePersonSession();
 
   async function markNotificationsRead(ids: string[]): Promise<void> {

@@ -4,7 +4,7 @@ import type { Notification } from '../../../../domain/notifications/rows';
 import type { ScreenProps } from '../../../navigation/types';
 import { useActor, useTable, useToday } from '../../../sync/hooks';
 import { getNoticeRoute } from '../describeNotification';
-import { useMarkRead, useNotifications } from '../hooks/useNotifications';
+import { useMarkNotificationsRead, useNotifications } from '../hooks/useNotifications';
 import { useOpenSource } from '../hooks/useOpenSource';
 import { InboxView } from './InboxScreen.view';
 
@@ -36,7 +36,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
       context={{ tables, timezone, today: useToday() }}
       isOwner={isOwner}
       onOpen={openNotification}
-      onMarkRead={useMarkRead()}
+      onMarkRead={useMarkNotificationsRead()}
       onOpenSettings={() => navigation.navigate('ReminderSettings')}
     />
   );

@@ -2,8 +2,9 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import type { ChecklistProgress } from '../../../../domain/checklists/checklist';
 import { TRIP_STAGES, type TripStage } from '../../../../domain/travel/rows';
-import { getNextStage, type Progress } from '../../../../domain/travel/trips';
+import { getNextStage } from '../../../../domain/travel/trips';
 import { Card, FlatTouchable, Icon, SplitLine, Text } from '../../../components';
 import { joinDetails } from '../../../i18n/format';
 import { createThemedStyles, minHeight, radius, spacing } from '../../../theme';
@@ -71,7 +72,7 @@ function Step({ stage, selectedIndex, isComplete, onPress }: StepProps): ReactEl
 
 interface StageStepperProps {
   selectedStage: TripStage;
-  getProgress: (stage: TripStage) => Progress;
+  getProgress: (stage: TripStage) => ChecklistProgress;
   onSelect: (stage: TripStage) => void;
 }
 

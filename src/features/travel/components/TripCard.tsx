@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ChecklistProgress } from '../../../../domain/checklists/checklist';
 import type { Person } from '../../../../domain/crew/rows';
 import type { Trip } from '../../../../domain/travel/rows';
-import { isOverBudget, type Progress, type TripTotals } from '../../../../domain/travel/trips';
+import { isOverBudget, type TripTotals } from '../../../../domain/travel/trips';
 import { SetupScene } from '../../../assets/illustrations/SetupScene';
 import { Avatar, Badge, ProgressBar, SplitLine, Text, Touchable } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
@@ -17,7 +18,7 @@ import {
 export interface TripSummary {
   trip: Trip;
   totals: TripTotals;
-  stageProgress: Progress;
+  stageProgress: ChecklistProgress;
   travellers: Person[];
 }
 

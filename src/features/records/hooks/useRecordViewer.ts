@@ -1,7 +1,7 @@
 import { useActor, useTable, useToday } from '../../../sync/hooks';
-import type { Viewer } from '../viewer';
+import type { RecordViewer } from '../viewer';
 
-export function useViewer(): Viewer {
+export function useRecordViewer(): RecordViewer {
   const { personId, timezone } = useActor();
   return { personId, timezone, persons: useTable('persons'), today: useToday() };
 }
