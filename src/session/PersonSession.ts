@@ -121,7 +121,8 @@ export class PersonSession {
 
   readonly mutate: Mutate = async (mutationName, input) => {
     await this.database.enqueueMutation(mutationName, input);
-    void this.syncLoop.requestSync();
+    // The screen renders the edit before the work of sending it starts.
+    setTimeout(() => void this.syncLoop.requestSync(), 0);
   };
 
   /** Sends the outbox. Rejects if the phone is offline or any edit remains unsent. */

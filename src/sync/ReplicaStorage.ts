@@ -74,7 +74,7 @@ export class ReplicaStorage {
     const [manifestValue] = await readValues(this.storage, [`${this.keyPrefix}manifest`]);
     const { cursor, partitionCounts } = parseStoredValue<Manifest>(manifestValue);
     const rows: Partial<Record<CollectionName, Row[]>> = {};
-    for (const collection of COLLECTION_NAMES) {
+    const readCollection = async (collection: CollectionName): Promise<void> => {
       const keys = Array.from({ length: partitionCounts[collection] ?? 0 }, (_, index) =>
         this.getPartitionKey(collection, index),
       );
@@ -84,6 +84,11 @@ export class ReplicaStorage {
         new PartitionIndex(partitions.map(partition => partition.map(row => row.id))),
       );
       rows[collection] = partitions.flat();
+    };
+    // Every read must end before a failure is handled, or a late one would restore its index.
+    const results = await Promise.allSettled(COLLECTION_NAMES.map(readCollection));
+    if (results.some(result => result.status === 'rejected')) {
+      throw new Error('a partition of the replica is unreadable');
     }
     return { cursor, tables: createTables(rows as RowsByCollection) };
   }

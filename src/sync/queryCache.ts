@@ -1,7 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import type { Actor } from '../../domain/core/mutation';
 import type { Tables } from '../../domain/core/tables';
 import type { OutboxEntry } from './outboxEntry';
+
+// By default a timer delays each update of the screens, which can cost a tap a frame.
+notifyManager.setScheduler(callback => void Promise.resolve().then(callback));
 
 export const VISIBLE_DATA_KEY = ['visibleData'];
 export const SYNC_STATUS_KEY = ['syncStatus'];

@@ -37,6 +37,8 @@ interface CardListProps<Item> {
   header?: ReactNode;
   emptyState?: ReactNode;
   footer?: ReactNode;
+  /** Keeps a focused input in the list above the keyboard. It slows rendering, so it is opt-in. */
+  hasTextInputs?: boolean;
 }
 
 function listEntries<Item>(
@@ -68,6 +70,7 @@ export function CardList<Item>({
   header,
   emptyState,
   footer,
+  hasTextInputs = false,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
   const paddingBottom = useContext(BottomClearanceContext) - spacing.l;
@@ -113,7 +116,8 @@ export function CardList<Item>({
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       refreshControl={usePullToRefresh()}
-      renderScrollComponent={KeyboardScrollView}
+      renderScrollComponent={hasTextInputs ? KeyboardScrollView : undefined}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingTop: spacing.l, paddingBottom }}
     />
   );

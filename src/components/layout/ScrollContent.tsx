@@ -1,6 +1,7 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { spacing } from '../../theme';
-import { KeyboardScrollView } from './KeyboardScrollView';
+
 import { BottomClearanceContext } from './Screen';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -8,11 +9,11 @@ import { usePullToRefresh } from './usePullToRefresh';
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = useContext(BottomClearanceContext);
   return (
-    <KeyboardScrollView
+    <ScrollView
       refreshControl={usePullToRefresh()}
       contentContainerStyle={{ padding: spacing.l, gap: spacing.l, paddingBottom }}
     >
       {children}
-    </KeyboardScrollView>
+    </ScrollView>
   );
 }

@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
 import { View } from 'react-native';
 import type { CalendarEntry } from '../../../../domain/calendar/entries';
 import { getDayOfMonth } from '../../../../domain/dates/calendarDates';
 import { FlatTouchable, Text } from '../../../components';
+import { i18n } from '../../../i18n';
 import { formatLongDate } from '../../../i18n/format';
 import { createThemedStyles, minHeight, radius, useTheme } from '../../../theme';
 import { getEntryAppearance } from '../entryAppearance';
@@ -28,7 +29,6 @@ export const DayCell = memo(function DayCell({
   isSelected,
   onSelect,
 }: DayCellProps): ReactElement {
-  const { t } = useTranslation(['calendar', 'common']);
   const styles = useStyles();
   const { tones } = useTheme();
   const isToday = date === today;
@@ -37,8 +37,8 @@ export const DayCell = memo(function DayCell({
   const unselectedColor = isToday ? 'primary' : 'text';
   const labelParts = [
     formatLongDate(date, today),
-    isToday && t('common:dates.today'),
-    entries.length > 0 && t('entryCount', { count: entries.length }),
+    isToday && i18n.t('dates.today'),
+    entries.length > 0 && i18n.t('calendar:entryCount', { count: entries.length }),
   ];
   return (
     <FlatTouchable

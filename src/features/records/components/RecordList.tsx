@@ -78,6 +78,7 @@ export function RecordList({
   );
   return (
     <CardList
+      hasTextInputs
       sections={matchingSections}
       getItemKey={record => record.id}
       renderItem={record => (

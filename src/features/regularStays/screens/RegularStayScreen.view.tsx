@@ -130,6 +130,7 @@ export function RegularStayView({
       }
     >
       <CardList
+        hasTextInputs
         sections={[{ key: direction, items: lists[direction] }]}
         getItemKey={item => item.id}
         renderItem={item => (

@@ -53,6 +53,7 @@ export function AllTasksView({
 
   const taskList = (
     <CardList
+      hasTextInputs
       sections={TASK_STATES.map(state => ({
         key: state,
         title: t(`allTasks.states.${state}`),

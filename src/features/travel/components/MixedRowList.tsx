@@ -21,5 +21,12 @@ export function buildAddRow(listKey: string, onAdd: (texts: string[]) => Promise
 
 /** A virtualised list whose cards hold rows of several kinds. */
 export function MixedRowList(props: MixedRowListProps): ReactElement {
-  return <CardList {...props} getItemKey={row => row.key} renderItem={row => row.element} />;
+  return (
+    <CardList
+      hasTextInputs
+      {...props}
+      getItemKey={row => row.key}
+      renderItem={row => row.element}
+    />
+  );
 }

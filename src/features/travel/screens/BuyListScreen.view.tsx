@@ -57,6 +57,7 @@ export function BuyListView({
   return (
     <Screen title={t('buyList.title')}>
       <CardList
+        hasTextInputs
         sections={[
           { key: 'unbought', items: unboughtItems },
           {
