@@ -6,6 +6,7 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: 'build/test-results',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

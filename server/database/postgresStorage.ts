@@ -23,7 +23,7 @@ export async function createPostgresStorage(
     accounts: createAccountStorage(database, transactions),
     membership: createMembershipStorage(database, transactions),
     households: createHouseholdStorage(database, transactions, changeFeed),
-    rows: createRowStorage(transactions),
+    rows: createRowStorage(database, transactions),
     attachments: createAttachmentStorage(transactions),
     rateLimits: createRateLimitStorage(database),
     jobs: createJobStorage(database, changeFeed),

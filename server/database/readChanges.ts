@@ -4,9 +4,10 @@ import type { RowsByCollection } from '../../domain/core/tables';
 import { getLocalDate } from '../../domain/dates/zonedTime';
 import type { SyncResponse } from '../../domain/sync/protocol';
 import { getRetentionStartDate } from '../../domain/tasks/retention';
+import type { Caller } from '../storage';
 import { formatSyncCursor, parseSyncCursor, type SyncCursor } from '../syncCursor';
 import type { Connection } from './Connection';
-import type { RequestSession } from './requestSession';
+import { beginSync, type RequestSession } from './requestSession';
 import { TABLES } from './tableNames';
 
 type Changes = Pick<SyncResponse, 'rows' | 'deletedIds'>;
@@ -42,19 +43,18 @@ async function readSnapshot(connection: Connection, actor: Actor, now: Date): Pr
 async function readDelta(
   connection: Connection,
   { householdId, version }: SyncCursor,
+  tableNames: string[],
 ): Promise<Changes> {
   const values = [householdId, version];
-  const { tableNames } = await connection.queryRow<{ tableNames: string[] }>(
-    'select array(select table_name from table_versions where household_id = $1 and version > $2) as "tableNames"',
-    values,
-  );
+
   const rows: Partial<Record<CollectionName, Row[]>> = {};
   for (const collection of COLLECTION_NAMES.filter(name =>
     tableNames.includes(TABLES[name].tableName),
   )) {
     const result = await connection.query<Row>(
-      `${TABLES[collection].selectStatement} and row_version > $2`,
-      values,
+      // The upper bound tells the planner that few rows match, however large the household is.
+      `${TABLES[collection].selectStatement} and row_version > $2 and row_version <= $3`,
+      [...values, Number.MAX_SAFE_INTEGER],
     );
     if (result.rows.length > 0) {
       rows[collection] = result.rows;
@@ -102,17 +102,17 @@ function isUsableCursor(
 
 export async function readChanges(
   connection: Connection,
-  session: RequestSession,
+  caller: Caller,
   cursorText: string | null,
-  now: Date,
 ): Promise<SyncResponse> {
-  const nextCursor = formatSyncCursor({ ...session.actor, version: session.version });
   const cursor = parseSyncCursor(cursorText);
+  const { session, tableNames } = await beginSync(connection, caller, cursor?.version ?? 0);
+  const nextCursor = formatSyncCursor({ ...session.actor, version: session.version });
   if (cursor !== null && isUsableCursor(cursor, session)) {
     const delta =
       cursor.version === session.version
         ? { rows: {}, deletedIds: [] }
-        : await readDelta(connection, cursor);
+        : await readDelta(connection, cursor, tableNames);
     if (!(await isAnyIdReadable(connection, cursor.householdId, delta.deletedIds))) {
       return { cursor: nextCursor, isSnapshot: false, ...delta };
     }
@@ -120,6 +120,6 @@ export async function readChanges(
   return {
     cursor: nextCursor,
     isSnapshot: true,
-    ...(await readSnapshot(connection, session.actor, now)),
+    ...(await readSnapshot(connection, session.actor, caller.now)),
   };
 }

@@ -2,6 +2,7 @@ import type { Row } from '../../domain/collections';
 import type { Idempotency, RowStorage } from '../storage';
 import { assertSameRequest } from '../storageErrors';
 import type { Connection } from './Connection';
+import type { Database } from './Database';
 import type { HouseholdTransactions } from './HouseholdTransactions';
 import { PostgresStore } from './PostgresStore';
 import { readChanges } from './readChanges';
@@ -22,7 +23,10 @@ async function claimIdempotencyKey(
   return storedHash === null;
 }
 
-export function createRowStorage(transactions: HouseholdTransactions): RowStorage {
+export function createRowStorage(
+  database: Database,
+  transactions: HouseholdTransactions,
+): RowStorage {
   return {
     runRead: (caller, operation) =>
       transactions.runRead(caller, (connection, { actor }) =>
@@ -46,8 +50,6 @@ export function createRowStorage(transactions: HouseholdTransactions): RowStorag
       }),
 
     readChanges: (caller, cursor) =>
-      transactions.runRead(caller, (connection, session) =>
-        readChanges(connection, session, cursor, caller.now),
-      ),
+      database.runTransaction('requestRead', connection => readChanges(connection, caller, cursor)),
   };
 }
