@@ -31,8 +31,6 @@ export interface Mutation<Schema extends z.ZodType<object> = z.ZodType<object>> 
   inputSchema: Schema;
   execute(store: Store, context: MutationContext, input: z.output<Schema>): Promise<void>;
   isAllowedWhenReadOnly?: true;
-  /** The input field that ticks a list item. A queued tick of a deleted item counts as sent. */
-  tickFieldName?: string;
   /** Unsharing only removes readers. It is allowed when read-only and waits for no failed edit. */
   isUnsharing?(store: Store, input: z.output<Schema>): Promise<boolean>;
 }

@@ -141,7 +141,6 @@ export const stayItemMutations = {
     path: '/regular-stay-items/:id',
     inputSchema: updateItemInputSchema,
     execute: updateRegularStayItem,
-    tickFieldName: 'checked',
   }),
   deleteRegularStayItem: defineMutation({
     method: 'DELETE',

@@ -109,7 +109,6 @@ export const buyMutations = {
     path: '/buy-items/:id',
     inputSchema: updateBuyItemInputSchema,
     execute: updateBuyItem,
-    tickFieldName: 'done',
   }),
   deleteBuyItem: defineMutation({
     method: 'DELETE',

@@ -108,7 +108,6 @@ export const checkMutations = {
     path: '/check-items/:id',
     inputSchema: updateCheckItemInputSchema,
     execute: updateCheckItem,
-    tickFieldName: 'done',
   }),
   keepCheckItem: defineMutation({
     method: 'POST',

@@ -124,7 +124,6 @@ export const packingMutations = {
     path: '/packing-items/:id',
     inputSchema: updatePackingItemInputSchema,
     execute: updatePackingItem,
-    tickFieldName: 'packed',
   }),
   keepPackingItem: defineMutation({
     method: 'POST',

@@ -8,17 +8,6 @@ import type { LocalDatabase } from './LocalDatabase';
 import type { OutboxEntry } from './outboxEntry';
 import { RetryPolicy } from './RetryPolicy';
 
-/** A deletion or a tick holds nothing that is lost if another phone has deleted its row. */
-function isDeletionOrTick(
-  { method, tickFieldName }: Mutation,
-  { id, ...changes }: OutboxEntry['input'],
-): boolean {
-  if (tickFieldName === undefined) {
-    return method === 'DELETE';
-  }
-  return changes[tickFieldName] === true && Object.keys(changes).length === 1;
-}
-
 /** Sends the outbox in order, one entry at a time. */
 export class OutboxSender {
   /** These stay in the outbox, and so on the screen, until a sync brings their result. */
@@ -65,7 +54,7 @@ export class OutboxSender {
       if (this.retryPolicy.shouldRetry(error)) {
         throw error;
       }
-      const isAlreadyDeleted = hasStatus(error, 404) && isDeletionOrTick(mutation, entry.input);
+      const isAlreadyDeleted = mutation.method === 'DELETE' && hasStatus(error, 404);
       if (!isAlreadyDeleted) {
         await this.database.failEntry(entry, getErrorCode(error));
         return;
